@@ -1,0 +1,12 @@
+import { DAY_MS } from './time.js';
+
+export const DECLINE_WAIT_MS = 7 * DAY_MS;
+
+export const likeId = (from, to) => `${from}_${to}`;
+
+export const teammateId = (from, to) => `teammate_${from}_${to}`;
+
+/** Sorted, so that a pair has one document whoever asks. */
+export const comradeId = (one, other) => `comrade_${[one, other].sort().join('_')}`;
+
+export const mayAskAgainAt = (declined) => declined.respondedAt + DECLINE_WAIT_MS;
