@@ -1,0 +1,53 @@
+import { CATALOGUE_SCHEMAS } from '@sabacho/functions/models/catalogue.js';
+import { MINUTE_MS } from '@sabacho/functions/models/time.js';
+import { omitBy } from 'es-toolkit';
+
+const VERSIONS_KEY = ['catalogueVersions'];
+const WHOLE_LIST_DEADLINE_MS = MINUTE_MS;
+
+// The console leaves null or '' behind when the operator clears a value.
+const isBlank = (value) => value === null || value === '';
+
+/** The operator's lists, cached whole. One small document says which of them need reloading. */
+export function createCatalogue({ backend, queryClient, crashReporter }) {
+  const readVersions = () =>
+    queryClient.fetchQuery({
+      queryKey: VERSIONS_KEY,
+      queryFn: () => backend.read('meta/catalogue'),
+    });
+
+  async function readRows(name) {
+    const documents = await backend.list(name, [], { ms: WHOLE_LIST_DEADLINE_MS });
+    const rows = [];
+    const malformed = [];
+    for (const document of documents) {
+      const { data, error } = CATALOGUE_SCHEMAS[name].safeParse(omitBy(document, isBlank));
+      if (error) malformed.push(`${document.id} (${error.issues[0].path.join('.')})`);
+      else rows.push(data);
+    }
+    if (malformed.length > 0) {
+      crashReporter.capture(new Error(`Skipped malformed ${name}: ${malformed.join(', ')}`));
+    }
+    return rows;
+  }
+
+  return {
+    /** `{ version, rows }` of fields, makers, guns or newsSources. */
+    query: (name) => ({
+      queryKey: [name],
+      async queryFn() {
+        const version = (await readVersions())?.[name];
+        const cached = queryClient.getQueryData([name]);
+        if (version !== undefined && version === cached?.version) return cached;
+        return { version, rows: await readRows(name) };
+      },
+    }),
+
+    async refresh() {
+      await queryClient.invalidateQueries({ queryKey: VERSIONS_KEY });
+      await queryClient.invalidateQueries({
+        predicate: ({ queryKey }) => queryKey[0] in CATALOGUE_SCHEMAS,
+      });
+    },
+  };
+}
