@@ -1,9 +1,40 @@
 import { initializeApp } from 'firebase-admin/app';
-import { setGlobalOptions } from 'firebase-functions';
-import { onCall } from 'firebase-functions/https';
+import { setGlobalOptions } from 'firebase-functions/options';
+import * as deletion from './accounts/deletion.js';
+import * as signIn from './accounts/signIn.js';
+import * as transfer from './accounts/transfer.js';
+import { bumpCatalogueVersion } from './catalogue/version.js';
+import { separateBlockedPair } from './community/blocks.js';
+import * as comrades from './community/comrades.js';
+import { updateLikeCount } from './community/likeCount.js';
 import { FUNCTIONS_REGION } from './models/region.js';
+import * as records from './records/checkIn.js';
+import { updateDayTotals } from './records/dayTotals.js';
+import { callable } from './runtime/callable.js';
+import { trigger } from './runtime/trigger.js';
 
 initializeApp();
 setGlobalOptions({ region: FUNCTIONS_REGION, maxInstances: 20 });
 
-export const serverTime = onCall(() => ({ now: Date.now() }));
+const MAY_ERASE_AN_ACCOUNT = { timeoutSeconds: 300 };
+
+export const issueToken = callable(signIn.issueToken, MAY_ERASE_AN_ACCOUNT);
+export const describeKey = callable(signIn.describeKey);
+export const createTransferCode = callable(transfer.createTransferCode);
+export const redeemTransferCode = callable(transfer.redeemTransferCode, MAY_ERASE_AN_ACCOUNT);
+export const deleteAccount = callable(deletion.deleteAccount, MAY_ERASE_AN_ACCOUNT);
+
+export const serverTime = callable(records.serverTime);
+export const checkIn = callable(records.checkIn);
+export const onGameWrite = trigger('gameRecords/{id}', updateDayTotals);
+
+export const requestComrade = callable(comrades.requestComrade);
+export const answerComrade = callable(comrades.answerComrade);
+export const removeComrade = callable(comrades.removeComrade);
+export const onLikeWrite = trigger('likes/{id}', updateLikeCount);
+export const onBlockWrite = trigger('profiles/{uid}/blocks/{otherUid}', separateBlockedPair);
+
+export const onFieldWrite = trigger('fields/{id}', bumpCatalogueVersion);
+export const onMakerWrite = trigger('makers/{id}', bumpCatalogueVersion);
+export const onGunWrite = trigger('guns/{id}', bumpCatalogueVersion);
+export const onNewsSourceWrite = trigger('newsSources/{id}', bumpCatalogueVersion);
