@@ -1,3 +1,4 @@
+import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
 import {
   documentId,
@@ -64,3 +65,10 @@ export const CATALOGUE_SCHEMAS = {
   guns: gunSchema,
   newsSources: newsSourceSchema,
 };
+
+// The console leaves null or '' behind when the operator clears a value.
+const isBlank = (value) => value === null || value === '';
+
+/** Checks a stored document, with its id, against its collection's schema: `{ data, error }`. */
+export const parseCatalogueDocument = (collection, document) =>
+  CATALOGUE_SCHEMAS[collection].safeParse(omitBy(document, isBlank));
