@@ -37,19 +37,27 @@ async function checkFile(kindName, file, { json }) {
   );
 }
 
+function explainFirestoreError(error, description) {
+  // Only Firestore's own errors have a numeric code: their gRPC status.
+  if (typeof error.code !== 'number') throw error;
+  throw new ImportError(
+    `The import into ${description} stopped: ${error.message}\nSome rows may be written. Running it again is safe.`,
+  );
+}
+
 async function loadFile(kindName, file, { project }) {
   // The Admin SDK takes longer to load than a whole dry run.
   const { openDatabase } = await import('./catalogue/database.js');
   const { importFile } = await import('./catalogue/store.js');
 
   const { db, description } = await openDatabase(project);
-  const { added, changed, unchanged, notes } = await importFile(db, kindName, file).finally(() =>
-    db.terminate(),
-  );
+  const { added, changed, unchanged, notes } = await importFile(db, kindName, file)
+    .catch((error) => explainFirestoreError(error, description))
+    .finally(() => db.terminate());
   printNotes(notes);
   for (const { line, values, changes } of changed.slice(0, CHANGES_SHOWN)) {
     console.log(
-      `Line ${line}: ${values.name ?? values.model} has a new ${Object.keys(changes).join(', ')}.`,
+      `Line ${line}: ${values.name ?? values.model} changed its ${Object.keys(changes).join(', ')}.`,
     );
   }
   console.log(

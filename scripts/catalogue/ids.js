@@ -1,4 +1,5 @@
 import { fold } from '@sabacho/functions/models/text.js';
+import { documentId } from '@sabacho/functions/models/values.js';
 import { createHash } from 'node:crypto';
 
 /** Check-ins and equipment point at these ids, so the recipe must never change. */
@@ -8,6 +9,6 @@ export const hashedId = (...parts) =>
 /** Readable where the name allows, since the operator types it into a gun's `makerId`. */
 export function makerIdFromName(name) {
   const plain = fold(name);
-  const words = /^[ -~]+$/.test(plain) && plain.match(/[a-z\d]+/g);
-  return words ? words.join('-') : hashedId(name);
+  const words = /^[ -~]+$/.test(plain) && plain.match(/[a-z\d]\w*/g);
+  return documentId.safeParse(words && words.join('-')).data ?? hashedId(name);
 }

@@ -99,7 +99,7 @@ export const KINDS = {
       id,
       makerId: required(readMaker, 'maker manufacturer brand メーカー メーカー名'),
       model: required(readText, 'model name model_name モデル モデル名 名前 製品名 商品名'),
-      modelJa: optional(readText, 'model_ja japanese_name 日本語名 和名'),
+      modelJa: optional(readText, 'model_ja japanese_name 日本語名 和名 モデル名(日本語)'),
       type: required(readGunType, 'type 種別 種類 タイプ'),
       power: required(readGunPower, 'power power_source 動力 動力源 パワーソース'),
       lengthMm: optional(readLength, 'length_mm length 全長 長さ'),

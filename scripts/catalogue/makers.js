@@ -26,7 +26,9 @@ export function makerDirectory({ starter, stored }) {
       return starterId;
     }
     if (stored) throw new ImportError('is unknown. Check its spelling, or import the maker first.');
-    notes.add(`The maker "${text}" is not in catalogue/makers.csv, so it must be in the database.`);
+    notes.add(
+      `The maker "${text}" is not in catalogue/makers.csv, so its id here is a guess. Add it there to be sure.`,
+    );
     return makerIdFromName(text);
   }
 

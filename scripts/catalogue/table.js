@@ -5,6 +5,7 @@ import { checkHeader, headerMatcher } from './headers.js';
 
 export const MAX_ROWS = 10_000;
 
+const MAX_COLUMNS = 200;
 const DELIMITERS = [',', '\t', ';'];
 const ROWS_SEARCHED_FOR_HEADER = 20;
 
@@ -31,7 +32,7 @@ function findHeader(text, columns) {
   const headingOf = headerMatcher(columns);
   const candidates = DELIMITERS.flatMap((delimiter) =>
     splitRows(text, delimiter, ROWS_SEARCHED_FOR_HEADER).map((row) => {
-      const headings = row.cells.map(headingOf);
+      const headings = row.cells.slice(0, MAX_COLUMNS).map(headingOf);
       return { ...row, delimiter, headings, known: headings.filter(({ key }) => key).length };
     }),
   );
@@ -41,7 +42,7 @@ function findHeader(text, columns) {
   if (header.known === 0) {
     const needed = Object.values(columns).filter(({ required }) => required);
     throw new ImportError(
-      `No header row found. Start the file with one such as: ${needed.map(({ headers }) => headers[0])}`,
+      `No header row found. Save the sheet as "CSV UTF-8", starting with a row such as: ${needed.map(({ headers }) => headers[0])}`,
     );
   }
   return header;

@@ -33,7 +33,6 @@ function datesMeantBy(text) {
 
   const hyphenated = text
     .replace(TIME_OF_DAY, '')
-    .replace(REIWA_YEAR, (_, year) => YEAR_BEFORE_REIWA + Number(year))
     .replace(/[\s/.,年月日ー−‐–-]+/g, '-')
     .replace(/-$/, '');
   return LAYOUTS.map((layout) => parse(hyphenated, layout, MID_CENTURY));
@@ -44,7 +43,9 @@ const asMonthOrDay = (date) => format(date, date.getDate() === 1 ? 'yyyy-MM' : '
 
 /** A year, a month or a day: 2026, 2026-07 or 2026-07-15. */
 export const readAsOf = memoize((cell) => {
-  const text = cell.normalize('NFKC');
+  const text = cell
+    .normalize('NFKC')
+    .replace(REIWA_YEAR, (_, year) => YEAR_BEFORE_REIWA + Number(year));
   const year = /^(20\d\d)(?:年|[.,]0+)?$/.exec(text);
   if (year) return year[1];
 

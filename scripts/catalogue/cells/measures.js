@@ -1,7 +1,7 @@
 import { fold } from '@sabacho/functions/models/text.js';
 import { ImportError } from '../errors.js';
 
-const FIGURE_AND_UNIT = /^約?(\d[\d.,]*)([^\d.,]*)$/;
+const FIGURE_AND_UNIT = /^約?(\d[\d.,]*)(?:e\+?(\d+))?([^\d.,]*)$/;
 const NOTATIONS = [
   { pattern: /^(\d+|\d{1,3}(,\d{3})+)(\.\d+)?$/, thousands: ',' },
   { pattern: /^(\d+|\d{1,3}(\.\d{3})+)(,\d+)?$/, thousands: '.' },
@@ -16,14 +16,15 @@ const readingsOf = (figure) =>
 function measureReader({ base, units, min, max, examples }) {
   const factors = new Map(Object.entries(units));
   return (text, { remark = '' } = {}) => {
-    const [, figure = '', unit] = FIGURE_AND_UNIT.exec(fold(text).replace(/[ '’]/g, '')) ?? [];
+    const [, figure = '', exponent = 0, unit] =
+      FIGURE_AND_UNIT.exec(fold(text).replace(/[ '’]/g, '')) ?? [];
     const factor = unit ? factors.get(unit) : (factors.get(fold(remark)) ?? 1);
     const readings = readingsOf(figure);
     if (!factor || readings.length === 0) {
       throw new ImportError(`is not one figure in a known unit. Write it like ${examples}.`);
     }
     const value = readings
-      .map((reading) => Math.round(reading * factor))
+      .map((reading) => Math.round(reading * 10 ** exponent * factor))
       .find((candidate) => candidate >= min && candidate <= max);
     if (value === undefined) {
       throw new ImportError(`is outside ${min} to ${max} ${base}. Write it like ${examples}.`);

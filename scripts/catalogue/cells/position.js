@@ -2,7 +2,7 @@ import { fold } from '@sabacho/functions/models/text.js';
 import { omit, round } from 'es-toolkit';
 import { ImportError } from '../errors.js';
 
-const DECIMAL_DEGREES = /^([+-]?\d+(?:\.\d+)?)[°度]?$/;
+const DECIMAL_DEGREES = /^([+-]?\d+(?:\.\d+)?(?:e\+?\d+)?)[°度]?$/;
 const MINUTES_AND_SECONDS = /^(\d+)[°度]([0-5]?\d)['′’分](?:([0-5]?\d(?:\.\d+)?)(?:["”秒]|′′))?$/;
 
 // From Okinotorishima to Etorofu, and from Yonaguni to Minamitorishima.
