@@ -66,6 +66,10 @@ service cloud.firestore {
       return value.matches('[\\w-]{1,128}') && !value.matches('__.*');
     }
 
+    function isFinite(value) {
+      return value is number && value * 0 == 0;
+    }
+
     function isBetween(value, low, high) {
       return value is number && value >= low && value <= high;
     }
@@ -148,7 +152,7 @@ service cloud.firestore {
             && isRequiredText(entry.name, 60)
             && (!('gunId' in entry) || isId(entry.gunId))
             && isText(entry.get('note', ''), 200)
-            && entry.get('order', 0) is number
+            && isFinite(entry.get('order', 0))
             && entry.get('main', false) is bool
             && entry.get('retired', false) is bool
             && (!('chrono' in entry) || isChrono(entry.chrono));
@@ -181,9 +185,9 @@ service cloud.firestore {
         // Checked as one text: a check for each of 100 words would pass the 1,000 expressions
         // that a request may use.
         function areWords(words) {
-          return words is list && words.size() <= 50
-            && (words.size() == 0 || words.join('\n').split('\n') == words)
-            && words.join('\n').matches('(.{1,40}(\n.{1,40})*)?');
+          let lines = words.join('\n');
+          return words == []
+            || (words.size() <= 50 && lines.split('\n') == words && lines.matches('.{1,40}(\n.{1,40})*'));
         }
 
         allow get, delete: if isPlayer(uid);
