@@ -1,12 +1,14 @@
 import { omit } from 'es-toolkit';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { activePlayer, anyone, transactWhileActive } from '../accounts/access.js';
 import { CATALOGUE_SCHEMAS } from '../models/catalogue.js';
 import { distanceBetween, hasPosition, isWindowOpen, isWithinReach } from '../models/checkIn.js';
 import { recount } from '../models/totals.js';
 import { documentId, latitude, longitude } from '../models/values.js';
-import { toPlain } from '../runtime/documents.js';
+import { hashedId, toPlain } from '../runtime/documents.js';
 import { refusal } from '../runtime/refusal.js';
+
+const ID_LENGTH = 28;
 
 const fieldLabel = CATALOGUE_SCHEMAS.fields.pick({ name: true, prefecture: true });
 
@@ -21,38 +23,59 @@ async function readReachableField(db, fieldId, position) {
   return label;
 }
 
+async function readLatestAt({ db, uid }, fieldId) {
+  const { docs } = await db
+    .collection('checkIns')
+    .where('profileId', '==', uid)
+    .where('fieldId', '==', fieldId)
+    .orderBy('checkedInAt', 'desc')
+    .limit(1)
+    .get();
+  return docs[0];
+}
+
+/** False when a simultaneous call got there first. */
+async function createOnce(context, ref, data) {
+  try {
+    await transactWhileActive(context, (transaction) => transaction.create(ref, data));
+    return true;
+  } catch (error) {
+    if (error.code === GrpcStatus.ALREADY_EXISTS) return false;
+    throw error;
+  }
+}
+
+const answer = (snapshot, created) => ({
+  checkIn: omit(toPlain(snapshot), ['lat', 'lng']),
+  created,
+  now: Date.now(),
+});
+
 export const checkIn = {
   input: { fieldId: documentId, lat: latitude, lng: longitude },
   admit: activePlayer,
   async run(context, { fieldId, ...position }) {
     const { db, uid } = context;
-    const checkIns = db.collection('checkIns');
-    const latestHere = checkIns
-      .where('profileId', '==', uid)
-      .where('fieldId', '==', fieldId)
-      .orderBy('checkedInAt', 'desc')
-      .limit(1);
+    const latest = await readLatestAt(context, fieldId);
+    if (latest && isWindowOpen(toPlain(latest), Date.now())) return answer(latest, false);
 
-    const { ref, created } = await transactWhileActive(context, async (transaction) => {
-      const [latest] = (await transaction.get(latestHere)).docs;
-      if (latest && isWindowOpen(toPlain(latest), Date.now())) {
-        return { ref: latest.ref, created: false };
-      }
-      const field = await readReachableField(db, fieldId, position);
-      const fresh = checkIns.doc();
-      transaction.create(fresh, {
-        profileId: uid,
-        fieldId,
-        fieldName: field.name,
-        prefecture: field.prefecture,
-        ...position,
-        totals: recount([]),
-        checkedInAt: FieldValue.serverTimestamp(),
-        updatedAt: FieldValue.serverTimestamp(),
-      });
-      return { ref: fresh, created: true };
+    const field = await readReachableField(db, fieldId, position);
+    // The id follows from the previous check-in, so simultaneous calls aim at one document and
+    // need no lock on the query.
+    const ref = db.doc(
+      `checkIns/${hashedId(`${uid} ${fieldId} ${latest?.id}`).slice(0, ID_LENGTH)}`,
+    );
+    const created = await createOnce(context, ref, {
+      profileId: uid,
+      fieldId,
+      fieldName: field.name,
+      prefecture: field.prefecture,
+      ...position,
+      totals: recount([]),
+      checkedInAt: FieldValue.serverTimestamp(),
+      updatedAt: FieldValue.serverTimestamp(),
     });
-    return { checkIn: omit(toPlain(await ref.get()), ['lat', 'lng']), created, now: Date.now() };
+    return answer(await ref.get(), created);
   },
 };
 
