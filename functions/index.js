@@ -1,5 +1,8 @@
 import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { setGlobalOptions } from 'firebase-functions/options';
+import { onSchedule } from 'firebase-functions/scheduler';
 import * as deletion from './accounts/deletion.js';
 import * as signIn from './accounts/signIn.js';
 import * as transfer from './accounts/transfer.js';
@@ -38,3 +41,12 @@ export const onFieldWrite = trigger('fields/{id}', bumpCatalogueVersion);
 export const onMakerWrite = trigger('makers/{id}', bumpCatalogueVersion);
 export const onGunWrite = trigger('guns/{id}', bumpCatalogueVersion);
 export const onNewsSourceWrite = trigger('newsSources/{id}', bumpCatalogueVersion);
+
+export const fetchNews = onSchedule(
+  { schedule: 'every 30 minutes', memory: '512MiB', timeoutSeconds: 120, maxInstances: 1 },
+  async () => {
+    // Loaded here, so that the feed libraries do not slow every other function's cold start.
+    const { runNewsJob } = await import('./news/job.js');
+    logger.info('Fetched the news', await runNewsJob({ db: getFirestore() }));
+  },
+);
