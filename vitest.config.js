@@ -26,6 +26,15 @@ export default defineConfig({
           expect: { poll: { timeout: 60_000, interval: 100 } },
         },
       },
+      {
+        test: {
+          name: 'load',
+          include: ['tests/load/**/*.test.js'],
+          globalSetup: ['tests/support/ensureEmulators.js'],
+          setupFiles: ['tests/support/seedProperties.js'],
+          testTimeout: 300_000,
+        },
+      },
     ],
   },
 });
