@@ -26,13 +26,16 @@ export async function applyStep(step, { db, transaction, uid, otherUid }) {
   return after && { ...after, id: ref.id };
 }
 
-/** One refusal for every cause, so that it does not give a block away. */
 async function requireAvailable({ db, transaction, uid, otherUid }) {
-  const [account, ...blocks] = await transaction.getAll(
+  const [ownProfile, account, ...blocks] = await transaction.getAll(
+    db.doc(`profiles/${uid}`),
     accountRef(db, otherUid),
     db.doc(`profiles/${uid}/blocks/${otherUid}`),
     db.doc(`profiles/${otherUid}/blocks/${uid}`),
   );
+  // The other player could neither see nor block someone who skipped Onboarding.
+  if (!ownProfile.exists) throw refusal('refused');
+  // One refusal for both causes, so that it does not give a block away.
   if (account.get('status') !== 'active' || blocks.some(({ exists }) => exists)) {
     throw refusal('player-unavailable');
   }

@@ -82,6 +82,12 @@ test('nobody acts on themselves or asks a missing player', async () => {
   expect(await refusalOf(facing(phone, { uid: 'nobody' }).ask())).toEqual(UNAVAILABLE);
 });
 
+test('a player without a profile cannot ask', async () => {
+  const { aki } = await newPair();
+  await db.doc(`profiles/${aki.uid}`).delete();
+  expect(await refusalOf(aki.ask())).toEqual({ code: 'refused' });
+});
+
 test.each(['suspended', 'deleting'])(
   "a %s player's request can only be declined",
   async (status) => {
