@@ -31,6 +31,7 @@ const DAY_SPELLINGS = [
   /\b(?<day>\d{1,2}) (?<month>\d{1,2})月? (?<year>\d{4})\b/,
 ];
 const YEAR_LAST = /\b(\d{1,2})[-/.](\d{1,2})[-/.](\d{4})\b/;
+const YEAR_AFTER_CLOCK = / (\d\d:\d\d:\d\d(?: \S+)?) (\d{4})$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)(?:t?(\d\d)(\d\d)(\d\d)?)?(?!\d)/;
 const CLOCK =
   /(?<before>午前|午後|[ap]m)?\s?(?<![\d+])(?<hour>\d{1,2})(?::(?=\d)|時)(?<minute>\d{1,2}|半)?[:分]?(?<second>\d{1,2}(?:[.,]\d+)?)?秒?\s?(?<after>[ap]\.?m\b\.?)?/;
@@ -49,12 +50,15 @@ function tidy(text) {
     );
 }
 
-const withSeparators = (text) =>
-  text.replace(
-    COMPACT,
-    (_, year, month, day, hour = '00', minute = '00', second = '00') =>
-      `${year}-${month}-${day} ${hour}:${minute}:${second}`,
-  );
+/** Rewrites `20270103T0900` and `Sun Jan 3 09:00:00 JST 2027` as a day followed by a clock. */
+const dayThenClock = (text) =>
+  text
+    .replace(YEAR_AFTER_CLOCK, ' $2 $1')
+    .replace(
+      COMPACT,
+      (_, year, month, day, hour = '00', minute = '00', second = '00') =>
+        `${year}-${month}-${day} ${hour}:${minute}:${second}`,
+    );
 
 /** Midnight UTC, or null for a day such as 31 February. */
 function calendarDay({ year, month, day }) {
@@ -100,8 +104,7 @@ function readMoment(text) {
   const clock = text.match(CLOCK);
   const beforeClock = text.slice(0, clock?.index);
   const afterClock = clock ? text.slice(clock.index + clock[0].length) : '';
-  const day =
-    readDay(`${beforeClock} ${afterClock}`) ?? readDay(`${beforeClock} ${text.slice(-4)}`);
+  const day = readDay(`${beforeClock} ${afterClock}`);
   const time = clock ? timeOfDay(clock.groups) : 0;
   const offset = zoneOffset(afterClock.replace(/[([]/g, ''));
   return [day, time, offset].includes(null) ? null : day + time - offset;
@@ -112,7 +115,7 @@ export function parseFeedDate(dateText) {
   const text = tidy(dateText);
   if (text.length > DATE_TEXT_MAX) return null;
   if (/^1\d{9}(\d{3})?$/.test(text)) return Number(text.padEnd(13, '0'));
-  const moment = readMoment(withSeparators(text));
+  const moment = readMoment(dayThenClock(text));
   // Servers print an unset date as the first day of 1970 or of the year 1.
   return moment !== null && new Date(moment).getUTCFullYear() > 1970 ? moment : null;
 }

@@ -1,4 +1,5 @@
 import { escape } from 'es-toolkit';
+import { webUrl } from './links.js';
 import { attributeText } from './repairXml.js';
 
 const MEDIA_RSS = /search\.yahoo\.com\/mrss/;
@@ -23,6 +24,12 @@ export function childrenByName(element) {
     names.flatMap((wanted) =>
       children.flatMap(({ name, child }) => (name === wanted ? child : [])),
     );
+}
+
+/** What references inside an element resolve against: `address`, as changed by any `xml:base`. */
+export function baseOf(element, address) {
+  const inherited = element.parent ? baseOf(element.parent, address) : address;
+  return webUrl(element.getAttribute('xml:base'), inherited) ?? inherited;
 }
 
 function innerMarkup(element, writeText) {

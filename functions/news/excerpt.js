@@ -7,6 +7,7 @@ const FOOTERS = [
   /(?<=[\s….。\]])(Continue reading\b.{0,400}|Read more[\s.…»→>]{0,5})$/i,
   /[[(（『【≫»]?\s?(続きを(読む|みる|見る)|もっと読む)[\])）』】\s.…»≫→>]{0,5}$/,
 ];
+const FOOTER_MAX = 1000;
 const CUT_MARK = /\s?\[(…|\.{3})\]$/;
 
 const characters = new Intl.Segmenter();
@@ -18,8 +19,10 @@ export function shorten(text, limit) {
   return text.slice(0, index).trimEnd() + ELLIPSIS;
 }
 
-export const withoutFooter = (text) =>
-  FOOTERS.reduce((rest, footer) => rest.replace(footer, '').trimEnd(), text).replace(
-    CUT_MARK,
-    ELLIPSIS,
+export function withoutFooter(text) {
+  const ending = FOOTERS.reduce(
+    (rest, footer) => rest.replace(footer, '').trimEnd(),
+    text.slice(-FOOTER_MAX),
   );
+  return text.slice(0, -FOOTER_MAX) + ending.replace(CUT_MARK, ELLIPSIS);
+}

@@ -7,6 +7,7 @@ import { repairXml } from './repairXml.js';
 
 /** Enough for the XML declaration. Further on, an article's own `<meta charset>` would mislead. */
 const DECLARATION_BYTES = 100;
+const WHITESPACE = Buffer.from(' \t\r\n');
 
 /** Stands in for the address of a saved file that does not name its own. */
 export const UNKNOWN_ADDRESS = 'https://feed.invalid/';
@@ -39,7 +40,9 @@ function tryItem(item, feedUrl) {
  * An article's `feedTime` is epoch milliseconds, or null when the feed gives no readable date.
  */
 export function readFeed({ bytes, charset, url }) {
-  const xml = decodeBuffer(bytes, {
+  // PHP sites often print blank lines first, and a declaration counts only at the very start.
+  const start = bytes.findIndex((byte) => !WHITESPACE.includes(byte));
+  const xml = decodeBuffer(bytes.subarray(start), {
     transportLayerEncodingLabel: charset,
     defaultEncoding: 'utf-8',
     maxBytes: DECLARATION_BYTES,

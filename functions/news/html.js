@@ -1,5 +1,6 @@
 import { unescape } from 'es-toolkit';
 import { Parser } from 'htmlparser2';
+import { OPEN_TAGS_MAX } from './repairXml.js';
 
 const BREAKS_LINE =
   /^(article|aside|blockquote|br|center|d[dlt]|div|figcaption|figure|footer|h[1-6r]|header|li|[ou]l|p|pre|section|table|tbody|t[dhr])$/i;
@@ -12,6 +13,8 @@ const STRAY_BRACKET = /<(?!!--|[/!?]?[a-z][^<>]*>|[a-z]+\s+[\w-]+=)/gi;
 const STRAY_AMPERSAND = /&(?!#?\w+;)/g;
 const ESCAPED_TAG = /&lt;(\/[a-z]+&gt;|br\b|img\s)/i;
 const ENTITY = /&#?\w+;/g;
+/** A lone full-width space stays, since Japanese headlines use it as punctuation. */
+const SPACING = /\s{2,}|[^\S\u3000]/g;
 const INVISIBLE = /(?!\s)[\p{Cc}\p{Cs}\u00ad\u200b]/gu;
 
 /** Writers use `<NEW>`, `G&G` and `<1 J` as text, which an HTML parser would swallow. */
@@ -33,8 +36,11 @@ function escapeLiterals(html) {
 function scan(html) {
   const images = [];
   let text = '';
+  let openTags = 0;
   let hiddenDepth = 0;
   const crossTag = (name, step) => {
+    openTags += step;
+    if (openTags > OPEN_TAGS_MAX) throw new Error('too many tags are left open');
     if (NOT_PROSE.test(name)) hiddenDepth += step;
     if (BREAKS_LINE.test(name)) text += ' ';
   };
@@ -52,17 +58,13 @@ function scan(html) {
   return { text, images };
 }
 
+export const decodeEntities = (text) => text.replace(ENTITY, (entity) => scan(entity).text);
+
 /** The text that a reader would see, on one line, and the attributes of each picture. */
 export function readHtml(html) {
   // Publishing tools often escape tags or entities once too often.
   const escapedTwice = !html.includes('<') && ESCAPED_TAG.test(html);
   const { text, images } = scan(escapeLiterals(escapedTwice ? unescape(html) : html));
-  const decoded = text.replace(ENTITY, (entity) => scan(entity).text);
-  return {
-    text: decoded
-      .replace(INVISIBLE, '')
-      .replace(/\s{2,}|[^\S\u3000]/g, ' ')
-      .trim(),
-    images,
-  };
+  const visible = decodeEntities(text).replace(INVISIBLE, '');
+  return { text: visible.replace(SPACING, ' ').trim(), images };
 }

@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit';
 import { ARTICLE_SUMMARY_MAX, ARTICLE_TITLE_MAX } from '../models/article.js';
 import { parseFeedDate } from './dates.js';
-import { childrenByName, htmlOf, isMediaRss } from './elements.js';
+import { baseOf, childrenByName, htmlOf, isMediaRss } from './elements.js';
 import { shorten, withoutFooter } from './excerpt.js';
 import { readHtml } from './html.js';
 import { articleId, articleUrl } from './links.js';
@@ -12,28 +12,28 @@ const BORROWED_TITLE_MAX = 60;
 const PUBLICATION_DATES = ['pubdate', 'published', 'issued', 'date', 'created'];
 const REVISION_DATES = ['updated', 'modified'];
 
+const referenceOf = (link) => link.getAttribute('href') ?? link.textContent.trim();
+
 function pageLink(links) {
-  const pages = links.filter((link) => /^(alternate)?$/i.test(link.getAttribute('rel') ?? ''));
-  const isHtml = (link) => /html/i.test(link.getAttribute('type') ?? 'html');
-  return [...pages.filter(isHtml), ...pages]
-    .map(
-      (link) =>
-        link.getAttributeAsUrl('href') ?? (link.textContent.trim() && link.textContentAsUrl),
-    )
-    .find(Boolean);
+  const pages = links.filter(
+    (link) => /^(alternate)?$/i.test(link.getAttribute('rel') ?? '') && referenceOf(link),
+  );
+  return pages.find((link) => /html/i.test(link.getAttribute('type') ?? 'html')) ?? pages[0];
 }
 
 function permalink(item, named) {
   const ids = named('guid', 'id')
     .filter((id) => id.getAttribute('ispermalink')?.toLowerCase() !== 'false')
     .map((id) => id.textContent);
-  return [...ids, item.getAttribute('rdf:about')].find((id) => articleUrl(id));
+  return [...ids, item.getAttribute('rdf:about')].map((id) => articleUrl(id)).find(Boolean);
 }
 
 function findUrl(item, named, feedUrl) {
   // Feed proxies replace the link with a click counter, and keep the real one in `origLink`.
   const original = articleUrl(named('origlink')[0]?.textContent);
-  return original ?? articleUrl(pageLink(named('link')) ?? permalink(item, named), feedUrl);
+  if (original) return original;
+  const link = pageLink(named('link'));
+  return link ? articleUrl(referenceOf(link), baseOf(link, feedUrl)) : permalink(item, named);
 }
 
 /** Excerpts first. A full text is read only if they lack words or a picture. */

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import normalizeUrl from 'normalize-url';
 import { ARTICLE_URL_MAX } from '../models/article.js';
+import { decodeEntities } from './html.js';
 
 const ARTICLE_ID_LENGTH = 20;
 
@@ -20,8 +21,8 @@ const withoutTracking = (parameters) =>
     .join('&');
 
 function parseWebUrl(reference, base) {
-  const text = reference?.trim().replace(/&(amp;|#0*38;|#x0*26;)+/gi, '&');
-  if (!text || !URL.canParse(text, base)) return null;
+  const text = decodeEntities(reference ?? '').trim();
+  if (!text || text.startsWith('#') || !URL.canParse(text, base)) return null;
   const url = Object.assign(new URL(text, base), { username: '', password: '' });
   return ['http:', 'https:'].includes(url.protocol) ? url : null;
 }

@@ -3,14 +3,39 @@ import { FeedError } from './feedError.js';
 
 const FEED_ROOT = /^(\w+:)?(rss|rdf|feed)$/i;
 const WEB_PAGE = /<(!doctype html|html|head|body)[\s>]/i;
-const VERBATIM_OR_STRAY_BRACKET =
-  /<!\[CDATA\[[^]*?(?:\]\]>|$)|<!--[^]*?(?:-->|$)|<(?![/!?]?[a-z][^<>]*>)/gi;
+const HEADLINE_CLOSING_NOTHING = /(?<=<title>)(?:[^<]|<(?![!/])){1,500}(?=<\/title>)/g;
+const NEXT_ITEM = /(?=<\/(?:item|entry)>\s*<(?:item|entry|\/channel|\/feed|\/rdf)\b)/.source;
+const SECTION_OR_STRAY_BRACKET = new RegExp(
+  [
+    `(<!\\[CDATA\\[[^]*?)(?:\\]\\]>|${NEXT_ITEM}|$)`,
+    `<!--[^]*?(?:-->|${NEXT_ITEM}|$)`,
+    /<(?!\/?[a-z][^<>"']*(?:(?:"[^<"]*"|'[^<']*')[^<>"']*)*>)/.source,
+    // The feed parser refuses a whole document over these tag names, so they become text.
+    '<(?=/?(?:constructor|prototype)[\\s/>])',
+  ].join('|'),
+  'gi',
+);
 
 /** The feed parser gives up at 100 levels, which one item's unclosed `<br>`s can reach. */
 const DEPTH_MAX = 40;
+/** htmlparser2 takes quadratic time in the tags left open, and no deadline can interrupt it. */
+export const OPEN_TAGS_MAX = 2000;
 
-const escapeStrayBrackets = (xml) =>
-  xml.replace(VERBATIM_OR_STRAY_BRACKET, (match) => (match === '<' ? '&lt;' : match));
+/** Keeps a bare `<`, or an unfinished quote, comment or CDATA section, from running past its item. */
+const containRunaways = (xml) =>
+  xml.replace(SECTION_OR_STRAY_BRACKET, (match, cdata) => {
+    if (cdata) return `${cdata}]]>`;
+    return match === '<' ? '&lt;' : '';
+  });
+
+/** In `<title><NEW> rifle</title>`, a tag that nothing closes is part of the headline. */
+const escapeHeadlines = (xml) =>
+  xml.replace(HEADLINE_CLOSING_NOTHING, (headline) => headline.replaceAll('<', '&lt;'));
+
+function describeNonFeed(text) {
+  if (text.trim() === '') return 'The feed is empty.';
+  return `This is ${WEB_PAGE.test(text) ? 'a web page, not' : 'not'} an RSS or Atom feed.`;
+}
 
 export const attributeText = (attributes) =>
   Object.entries(attributes)
@@ -23,6 +48,7 @@ export const attributeText = (attributes) =>
  */
 export function repairXml(xml) {
   const parts = [];
+  let openTags = 0;
   let depth = 0;
   let complete = false;
   const keep = (text) => depth > 0 && parts.push(text);
@@ -30,11 +56,15 @@ export function repairXml(xml) {
   const parser = new Parser(
     {
       onopentag(name, attributes) {
+        openTags += 1;
+        if (openTags > OPEN_TAGS_MAX)
+          throw new FeedError('broken-xml', 'Too many tags are left open.');
         if (depth === 0 && (complete || !FEED_ROOT.test(name))) return;
         depth += 1;
         keep(`<${name}${attributeText(attributes)}${depth > DEPTH_MAX ? '/' : ''}>`);
       },
       onclosetag(name, isImplied) {
+        openTags -= 1;
         if (depth === 0) return;
         if (depth <= DEPTH_MAX) keep(`</${name}>`);
         depth -= 1;
@@ -46,12 +76,9 @@ export function repairXml(xml) {
     },
     { xmlMode: true, decodeEntities: false, lowerCaseTags: true },
   );
-  parser.end(escapeStrayBrackets(xml));
+  parser.end(containRunaways(escapeHeadlines(xml)));
 
-  if (parts.length === 0) {
-    const found = WEB_PAGE.test(xml) ? 'a web page, not' : 'not';
-    throw new FeedError('not-a-feed', `This is ${found} an RSS or Atom feed.`);
-  }
+  if (parts.length === 0) throw new FeedError('not-a-feed', describeNonFeed(xml));
   if (!complete) throw new FeedError('broken-xml', 'The XML breaks off before the feed ends.');
   return parts.join('');
 }

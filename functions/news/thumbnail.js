@@ -1,5 +1,5 @@
 import { minBy } from 'es-toolkit';
-import { childElements, isMediaRss } from './elements.js';
+import { baseOf, childElements, isMediaRss } from './elements.js';
 import { webUrl } from './links.js';
 
 const ICON_MAX_PX = 64;
@@ -14,12 +14,14 @@ const DECORATIVE_CLASS = /(^|[\s_-])(avatar|emoji|emoticon|icon|smiley|twemoji)(
 /** Matched against host and path. File names must match whole: `pixel-camo.jpg` is a photo. */
 const DECORATIVE_ADDRESSES = [
   /\.(ico|svg)$/i,
-  /\/(avatars?|emojis?|emoticons?|icons?|smil(ies|eys?)|twemoji)\//i,
+  /\/(avatars?|emojis?|emoji\.php|emoticons?|icons?|smil(ies|eys?)|twemoji)\//i,
   /\/(1x1|1px|beacon|blank|clear|dummy|lazy(load)?|loader|loading|pixel|spacer|spinner|track(ing)?|trans(parent)?)(\.trans)?(\.(gif|png|php))?$/i,
   /\/(avatar|(fav|apple-touch-)?icon|(lazy[-_])?placeholder|no[-_]?image)[-_\dx]*\.\w+$/i,
   /\/((btn|emoji|ico|icon)[-_][\w-]+|[\w-]+[-_](btn|button|icon))\.(gif|png)$/i,
+  /\/(amazon|facebook|feedly|hatena|instagram|line|rakuten|rss|share|twitter)\.(gif|png)$/i,
+  // Affiliate counters, blog-ranking buttons, statistics and share bars.
   /^([\w-]+\.)*(a8\.net|accesstrade\.net|amazon-adsystem\.com|assoc-amazon\.\w+|blogmura\.com|doubleclick\.net|feedsportal\.com|google-analytics\.com|gravatar\.com|moshimo\.com|pheedo\.\w+|valuecommerce\.com|with2\.net)\//,
-  /^((pixel|stats|feeds)\.(wp|wordpress)\.com|b\.hatena\.ne\.jp|b\.st-hatena\.com|rss\.rssad\.jp|avatars\d*\.[\w.]+)\//,
+  /^((pixel|stats|feeds)\.(wp|wordpress)\.com|b\.hatena\.ne\.jp|b\.st-hatena\.com|rss\.rssad\.jp|(avatars\d*|emoji)\.[\w.]+)\//,
   /^(feeds\d*|feedproxy)\.[^/]+\/~/,
   /^[^/]+\/(tracker\/|_\/stat$|blog\/ucs\/img\/char\/)/,
 ];
@@ -37,8 +39,8 @@ const isDecoration = (attributes) =>
   /^\p{Extended_Pictographic}\ufe0f?$/u.test(attributes.alt ?? '') ||
   /display\s?:\s?none|visibility\s?:\s?hidden/i.test(attributes.style ?? '');
 
-function pictureUrl(element, reference, articleUrl) {
-  const address = reference?.trim() && webUrl(element.resolveUrl(reference.trim()), articleUrl);
+function pictureUrl(reference, base) {
+  const address = webUrl(reference, base);
   if (!address) return null;
   const { hostname, pathname } = new URL(address);
   return DECORATIVE_ADDRESSES.some((pattern) => pattern.test(hostname + pathname)) ? null : address;
@@ -96,7 +98,8 @@ function* candidates(named, bodies) {
 export function findThumbnail(named, bodies, articleUrl) {
   for (const { element, attributes, references } of candidates(named, bodies)) {
     if (isDecoration(attributes)) continue;
-    const address = references.map((one) => pictureUrl(element, one, articleUrl)).find(Boolean);
+    const base = baseOf(element, articleUrl);
+    const address = references.map((reference) => pictureUrl(reference, base)).find(Boolean);
     if (address) return address;
   }
   return null;
