@@ -57,6 +57,7 @@ export default defineConfig([
   },
   {
     files: ['functions/models/**'],
+    ignores: ['**/*.test.js'],
     rules: forbidImports(['node:*', 'firebase*', '../*'], 'Models also run on the phone.'),
   },
   {

@@ -1,7 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-// eslint-disable-next-line no-restricted-imports -- unlike the models, a test never runs on a phone
 import { anyGame } from '../../tests/functions/arbitraries.js';
 import { EMPTY_TALLY, killRatio, recount, sumTallies, winRate } from './totals.js';
 
