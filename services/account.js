@@ -1,8 +1,16 @@
 import { MINUTE_MS } from '@sabacho/functions/models/time.js';
+import { accountPreferences } from './preferences.js';
 
 const DELETION_DEADLINE_MS = 2 * MINUTE_MS;
 
-export function createAccount({ backend, session, deviceKey, accountStorage, queryClient }) {
+export function createAccount({
+  backend,
+  session,
+  deviceKey,
+  accountStorage,
+  preferences,
+  queryClient,
+}) {
   const query = (uid) => ({
     queryKey: ['account', uid],
     async queryFn() {
@@ -31,7 +39,11 @@ export function createAccount({ backend, session, deviceKey, accountStorage, que
       const uid = session.uid();
       await backend.call('deleteAccount', {}, { ms: DELETION_DEADLINE_MS });
       await session.signOut();
-      await Promise.all([deviceKey.erase(), accountStorage.erase(uid)]);
+      await Promise.all([
+        deviceKey.erase(),
+        accountStorage.erase(uid),
+        preferences.set(accountPreferences(uid), undefined),
+      ]);
     },
   };
 }

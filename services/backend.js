@@ -1,5 +1,7 @@
+import { mapValues } from 'es-toolkit';
 import {
   collection,
+  deleteField,
   disableNetwork,
   doc,
   enableNetwork,
@@ -7,12 +9,13 @@ import {
   getDocsFromServer,
   query,
   runTransaction,
+  serverTimestamp,
 } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import { createStore } from 'zustand/vanilla';
 import { DEADLINE_MS, withDeadline } from './deadline.js';
 import { toPlain } from './documents.js';
-import { isUnanswered, toAppError } from './errors.js';
+import { AppError, isUnanswered, toAppError } from './errors.js';
 
 /**
  * Every request to Firebase goes through here, so each one has a deadline, fails with an AppError
@@ -47,6 +50,18 @@ export function createBackend({ auth, db, functions }) {
     }
   }
 
+  /** A single-attempt transaction: unlike `setDoc`, it fails at once offline and queues nothing. */
+  function write(change) {
+    const startedAt = performance.now();
+    async function attempt(transaction) {
+      const result = await change(transaction);
+      // The player has been told that this failed, so it must not commit when a slow read returns.
+      if (performance.now() - startedAt >= DEADLINE_MS) throw new AppError('timeout');
+      return result;
+    }
+    return request(runTransaction(db, attempt, { maxAttempts: 1 }));
+  }
+
   return {
     auth,
     status,
@@ -67,9 +82,25 @@ export function createBackend({ auth, db, functions }) {
       return (await streamed(getDocsFromServer(asked), ms)).docs.map(toPlain);
     },
 
-    /** A single-attempt transaction: unlike `setDoc`, it fails at once offline and queues nothing. */
-    write: (change) =>
-      request(runTransaction(db, async (transaction) => change(transaction), { maxAttempts: 1 })),
+    write,
+
+    /** Changes the given fields of a document, and removes those given as undefined. */
+    update: (path, fields) =>
+      write((transaction) => {
+        transaction.update(
+          doc(db, path),
+          mapValues(fields, (value) => value ?? deleteField()),
+        );
+      }),
+
+    /** Stamps `createdAt`. A document that is already there, from a lost reply, is left alone. */
+    createOnce: (path, fields) =>
+      write(async (transaction) => {
+        if ((await transaction.get(doc(db, path))).exists()) return;
+        transaction.set(doc(db, path), { ...fields, createdAt: serverTimestamp() });
+      }),
+
+    remove: (path) => write((transaction) => void transaction.delete(doc(db, path))),
 
     async call(name, data = {}, { ms = DEADLINE_MS } = {}) {
       return (await request(httpsCallable(functions, name, { timeout: ms })(data), ms)).data;

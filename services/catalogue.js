@@ -1,12 +1,7 @@
-import { CATALOGUE_SCHEMAS } from '@sabacho/functions/models/catalogue.js';
-import { MINUTE_MS } from '@sabacho/functions/models/time.js';
-import { omitBy } from 'es-toolkit';
+import { CATALOGUE_SCHEMAS, parseCatalogueDocument } from '@sabacho/functions/models/catalogue.js';
+import { WHOLE_LIST_DEADLINE_MS } from './deadline.js';
 
 const VERSIONS_KEY = ['catalogueVersions'];
-const WHOLE_LIST_DEADLINE_MS = MINUTE_MS;
-
-// The console leaves null or '' behind when the operator clears a value.
-const isBlank = (value) => value === null || value === '';
 
 /** The operator's lists, cached whole. One small document says which of them need reloading. */
 export function createCatalogue({ backend, queryClient, crashReporter }) {
@@ -21,7 +16,7 @@ export function createCatalogue({ backend, queryClient, crashReporter }) {
     const rows = [];
     const malformed = [];
     for (const document of documents) {
-      const { data, error } = CATALOGUE_SCHEMAS[name].safeParse(omitBy(document, isBlank));
+      const { data, error } = parseCatalogueDocument(name, document);
       if (error) malformed.push(`${document.id} (${error.issues[0].path.join('.')})`);
       else rows.push(data);
     }

@@ -7,6 +7,16 @@ const ENVELOPE_BYTES = 32;
 
 const storageKey = (name) => `cache:${name}`;
 const isPrivate = (name) => !CACHED_LISTS[name]?.shared;
+const byteLength = (text) => new TextEncoder().encode(text).length;
+
+function fit(queryKey, data, room) {
+  const entry = JSON.stringify([queryKey, data]);
+  const share = room / byteLength(entry);
+  if (share >= 1) return entry;
+  const { shorten } = CACHED_LISTS[queryKey[0]];
+  const newest = (rows) => rows.slice(0, Math.floor(rows.length * share * 0.95));
+  return shorten && fit(queryKey, shorten(data, newest), room);
+}
 
 /** Copies the queries named in CACHED_LISTS to the phone's storage, and back at start. */
 export function createListCache({ queryClient, storage, crashReporter }) {
@@ -23,9 +33,9 @@ export function createListCache({ queryClient, storage, crashReporter }) {
     const entries = [];
     let room = CACHED_LISTS[name].maxBytes - ENVELOPE_BYTES;
     for (const { queryKey, state } of queries) {
-      const entry = JSON.stringify([queryKey, state.data]);
-      room -= new TextEncoder().encode(entry).length + 1;
-      if (room < 0) break;
+      const entry = fit(queryKey, state.data, room);
+      if (!entry) break;
+      room -= byteLength(entry) + 1;
       entries.push(entry);
     }
     return `{"version":${CACHE_VERSION},"entries":[${entries.join()}]}`;
@@ -71,6 +81,12 @@ export function createListCache({ queryClient, storage, crashReporter }) {
     async clearPrivate() {
       queryClient.removeQueries({ predicate: ({ queryKey }) => isPrivate(queryKey[0]) });
       await evict(NAMES.filter(isPrivate));
+    },
+
+    /** After a crash, since a damaged list that was restored would only crash the app again. */
+    forgetAll() {
+      queryClient.clear();
+      evict(NAMES).catch(crashReporter.capture);
     },
 
     /** Frees the storage that the lists take. They stay in memory. */

@@ -3,6 +3,9 @@ import { createStore } from 'zustand/vanilla';
 
 const STORAGE_KEY = 'preferences';
 
+/** The name of the preference that holds one account's own, or the visitor's. */
+export const accountPreferences = (uid) => `account:${uid ?? 'visitor'}`;
+
 /** Small settings of this phone, such as the language. Losing one costs the player a tap at most. */
 export function createPreferences({ storage, crashReporter }) {
   const store = createStore(() => ({}));

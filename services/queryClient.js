@@ -3,6 +3,8 @@ import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { CACHED_LISTS } from './cachedLists.js';
 import { toAppError } from './errors.js';
 
+const FRESH_FOR_MS = MINUTE_MS;
+
 export function createQueryClient({ crashReporter }) {
   function onError(error) {
     if (toAppError(error).code === 'unexpected') crashReporter.capture(error.cause ?? error);
@@ -17,15 +19,15 @@ export function createQueryClient({ crashReporter }) {
         networkMode: 'always',
         refetchOnReconnect: true,
         retry: false,
-        staleTime: MINUTE_MS,
+        staleTime: FRESH_FOR_MS,
         // Refreshes already keep unchanged rows, so comparing thousands of them again is waste.
         structuralSharing: false,
       },
       mutations: { networkMode: 'always' },
     },
   });
-  for (const name of Object.keys(CACHED_LISTS)) {
-    queryClient.setQueryDefaults([name], { gcTime: Infinity });
+  for (const [name, { staleTime = FRESH_FOR_MS }] of Object.entries(CACHED_LISTS)) {
+    queryClient.setQueryDefaults([name], { gcTime: Infinity, staleTime });
   }
   return queryClient;
 }
