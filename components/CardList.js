@@ -1,0 +1,95 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE, themedStyles } from '../theme/index.js';
+import { Section } from './Card.js';
+
+// On by default, where it would hold a row in place while a search replaces the list around it.
+const NO_ANCHORING = { disabled: true };
+
+const flatten = (sections) =>
+  sections.flatMap(({ title, rows }) => [
+    ...(title && rows.length > 0 ? [{ key: `heading:${title}`, title }] : []),
+    ...rows.map((row, index) => ({
+      key: row.id,
+      row,
+      isFirst: index === 0,
+      isLast: index === rows.length - 1,
+    })),
+  ]);
+
+const keyOf = ({ key }) => key;
+const typeOf = ({ row }) => (row ? 'row' : 'heading');
+
+/**
+ * A list of any length that looks like RowCards under Section headings, and mounts only the rows in
+ * view. `sections` are `{ title, rows }`, and each row has an `id`. A change of `resetOn` scrolls it
+ * back to the top.
+ */
+export function CardList({
+  sections,
+  renderRow,
+  header,
+  empty,
+  footer,
+  resetOn,
+  onRefresh,
+  onEndReached,
+}) {
+  const styles = useStyles();
+  const list = useRef(null);
+  const items = useMemo(() => flatten(sections), [sections]);
+  const refreshing = useMutation({ mutationFn: () => onRefresh() });
+  useScrollToTop(list);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resetOn]);
+
+  const renderItem = ({ item: { title, row, isFirst, isLast } }) =>
+    row ? (
+      <View style={isLast && styles.gap}>
+        <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+          {renderRow(row)}
+        </View>
+      </View>
+    ) : (
+      <Section title={title} />
+    );
+
+  return (
+    <FlashList
+      ref={list}
+      tabIndex={0}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      ListHeaderComponent={header && <View style={[styles.header, styles.gap]}>{header}</View>}
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+      refreshing={refreshing.isPending}
+      onRefresh={onRefresh && (() => refreshing.mutate())}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={NO_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+  header: { gap: SPACE.md },
+  gap: { paddingBottom: SPACE.md },
+  row: {
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    overflow: 'hidden',
+  },
+  first: { borderTopWidth: 0, borderTopLeftRadius: RADIUS.md, borderTopRightRadius: RADIUS.md },
+  last: { borderBottomLeftRadius: RADIUS.md, borderBottomRightRadius: RADIUS.md },
+}));

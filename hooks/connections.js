@@ -1,0 +1,47 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '../contexts/ServicesContext.js';
+import { useViewer } from '../contexts/ViewerContext.js';
+import { showToast, useAction } from './feedback.js';
+import { useOwnQuery } from './queries.js';
+
+export const useConnections = (options) => useOwnQuery(useServices().connections.query, options);
+
+export const useRequestCount = () =>
+  useOwnQuery(useServices().connections.requestCountQuery).data ?? 0;
+
+export function useRelation(profileId) {
+  const { connections } = useServices();
+  return useOwnQuery((uid) => connections.relationQuery(uid, profileId), { staleTime: 0 });
+}
+
+/** A Like that answers at once, and goes back to what the server holds if it fails. */
+export function useLike(profile, relation) {
+  const { connections } = useServices();
+  const [wanted, setWanted] = useState(null);
+  const sending = useAction((liked) => connections.setLiked(profile.id, liked), {
+    // Quick taps go out one after another, so the last one stands.
+    scope: { id: `like:${profile.id}` },
+  });
+  const liked = wanted ?? relation.liked;
+
+  function toggle() {
+    setWanted(!liked);
+    sending.mutate(!liked, { onSettled: () => setWanted(null) });
+  }
+
+  const count = (profile.likeCount ?? 0) + Number(liked) - Number(relation.liked);
+  return { liked, count: Math.max(count, Number(liked)), toggle };
+}
+
+export function usePushMessages() {
+  const { push, connections, crashReporter } = useServices();
+  const { uid } = useViewer();
+  useEffect(() => {
+    if (!uid) return undefined;
+    push.register().catch(crashReporter.capture);
+    return push.onMessage(({ body }) => {
+      showToast(body);
+      connections.refresh();
+    });
+  }, [uid, push, connections, crashReporter]);
+}
