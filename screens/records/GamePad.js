@@ -1,0 +1,87 @@
+import { GAME_MODES, GAME_RESULTS } from '@sabacho/functions/models/game.js';
+import { useMutation } from '@tanstack/react-query';
+import { useCallback, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { ErrorNotice } from '../../components/Notice.js';
+import { Stack } from '../../components/Stack.js';
+import { Text } from '../../components/Text.js';
+import { useWording } from '../../contexts/LanguageContext.js';
+import { useAccountPreference } from '../../hooks/preferences.js';
+import { useOwnEquipment } from '../../hooks/profile.js';
+import { NONE } from '../../hooks/queries.js';
+import { SPACE } from '../../theme/index.js';
+import { activeGuns } from '../../utils/equipment.js';
+import { GameFields } from './GameFields.js';
+
+const BLANK = { kills: 0, deaths: 0 };
+const DOUBLE_TAP_MS = 800;
+
+/** The mode and gun of the last game. Until the player picks a gun, or none, it is the main one. */
+function useLoadout() {
+  const [remembered, remember] = useAccountPreference('loadout');
+  const guns = activeGuns(useOwnEquipment().data ?? NONE);
+  const gun = remembered?.hasNoGun
+    ? undefined
+    : (guns.find(({ id }) => id === remembered?.equipmentId) ?? guns.find(({ main }) => main));
+  const mode = GAME_MODES.find((known) => known === remembered?.mode);
+
+  function change(choice) {
+    if ('mode' in choice) remember({ ...remembered, ...choice });
+    if ('equipmentId' in choice)
+      remember({ ...remembered, ...choice, hasNoGun: !choice.equipmentId });
+  }
+  return [{ mode, equipmentId: gun?.id }, change];
+}
+
+/** The Add game form: kills, deaths, and the result, which saves it. `onAdd` resolves once it is stored. */
+export function GamePad({ onAdd }) {
+  const { t } = useWording();
+  const [entry, setEntry] = useState(BLANK);
+  const [loadout, changeLoadout] = useLoadout();
+  const addedAt = useRef(-Infinity);
+  const game = { ...entry, ...loadout };
+  const adding = useMutation({
+    mutationFn: (added) => onAdd(added),
+    onError: (_error, unsaved) => setEntry(unsaved),
+  });
+
+  function change(fields) {
+    addedAt.current = -Infinity;
+    changeLoadout(fields);
+    setEntry((before) => ({ ...before, ...fields }));
+  }
+
+  const add = useCallback(
+    (added) => {
+      if (performance.now() - addedAt.current < DOUBLE_TAP_MS) return;
+      addedAt.current = performance.now();
+      setEntry(BLANK);
+      adding.mutate(added);
+    },
+    [adding],
+  );
+
+  return (
+    <Stack role="form" aria-label={t('log.addGame')} gap="xs" style={styles.pad}>
+      <GameFields game={game} onChange={change} />
+      <Text variant="label" tone="muted">
+        {t('log.addGameAs')}
+      </Text>
+      <Stack row gap="sm">
+        {GAME_RESULTS.map((result) => (
+          <Button
+            key={result}
+            fill
+            kind={result}
+            label={t(`results.${result}`)}
+            onPress={() => add({ ...game, result })}
+          />
+        ))}
+      </Stack>
+      <ErrorNotice error={adding.error} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ pad: { marginTop: -SPACE.xs } });
