@@ -1,0 +1,85 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState } from 'react';
+import { LoadingState } from '../components/States.js';
+import { useWording } from '../contexts/LanguageContext.js';
+import { useServices } from '../contexts/ServicesContext.js';
+import { useViewer } from '../contexts/ViewerContext.js';
+import { OnboardingScreen } from '../screens/account/OnboardingScreen.js';
+import { SignInScreen } from '../screens/account/SignInScreen.js';
+import { useScheme } from '../theme/index.js';
+import { NAVIGATION_THEMES } from '../theme/libraryThemes.js';
+import { linkingFor } from './linking.js';
+import { PLAYER_ROUTES, PUBLIC_ROUTES, VISITOR_ROUTES } from './routes.js';
+import { Tabs } from './Tabs.js';
+
+const RootStack = createNativeStackNavigator();
+const SCREEN_OPTIONS = { headerShown: false };
+
+const screensOf = (routes, standIn) =>
+  Object.entries(routes).map(([name, { screen }]) => (
+    <RootStack.Screen key={name} name={name} component={standIn ?? screen} />
+  ));
+
+function screensFor(stage) {
+  if (stage === 'newcomer')
+    return <RootStack.Screen name="Onboarding" component={OnboardingScreen} />;
+  const isVisitor = stage === 'visitor';
+  return (
+    <>
+      <RootStack.Screen name="Tabs" component={Tabs} />
+      {screensOf(PUBLIC_ROUTES)}
+      {isVisitor && screensOf(VISITOR_ROUTES)}
+      {screensOf(PLAYER_ROUTES, isVisitor ? SignInScreen : undefined)}
+    </>
+  );
+}
+
+function routesAfterChange(stage, awaited) {
+  if (stage === 'newcomer') return [{ name: 'Onboarding' }];
+  return [{ name: 'Tabs' }, ...(stage === 'player' && awaited ? [awaited] : [])];
+}
+
+export function RootNavigator() {
+  const { t } = useWording();
+  const { links } = useServices();
+  const { uid, stage } = useViewer();
+  const theme = NAVIGATION_THEMES[useScheme()];
+  const linking = useMemo(() => linkingFor(links.to('')), [links]);
+
+  // Each viewer gets a new navigator, so no screen of one account is left for the next. Only the
+  // first opens the link that started the app; `awaited` carries a link on through sign-in.
+  const viewerKey = `${uid}:${stage}`;
+  const [awaited, setAwaited] = useState(null);
+  const [start, setStart] = useState(null);
+  if (stage !== 'loading' && start?.viewerKey !== viewerKey) {
+    setStart({
+      viewerKey,
+      state: start ? { routes: routesAfterChange(stage, awaited) } : undefined,
+    });
+    if (stage !== 'newcomer') setAwaited(null);
+  }
+
+  const noteAwaited = ({ route: { name, params } }) => ({
+    focus() {
+      if (stage !== 'visitor') return;
+      if (name in PLAYER_ROUTES) setAwaited({ name, params });
+      if (name === 'Tabs') setAwaited(null);
+    },
+  });
+
+  if (stage === 'loading' || !start) return <LoadingState />;
+  return (
+    <NavigationContainer
+      key={viewerKey}
+      theme={theme}
+      linking={linking}
+      initialState={start.state}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <RootStack.Navigator screenOptions={SCREEN_OPTIONS} screenListeners={noteAwaited}>
+        {screensFor(stage)}
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}
