@@ -5,6 +5,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { PROJECT_ID } from '../ports.js';
 import { LOCAL_ONLY_ENV, LOOPBACK, ROOT } from './environment.js';
+import { checkPrerequisites } from './prerequisites.js';
 
 const EMULATORS = ['auth', 'firestore', 'functions', 'hub', 'logging', 'eventarc', 'tasks'];
 
@@ -22,6 +23,7 @@ function emulatorConfig({ folder, host, ports }) {
 
 /** Starts Auth, Firestore and Functions. With `dataFolder`, their data outlasts the run. */
 export async function startEmulators({ ports, host = LOOPBACK, dataFolder }) {
+  await checkPrerequisites(host, ports);
   const folder = path.join(ROOT, '.local', `emulators-${ports.app}`);
   const logFile = path.join(folder, 'output.log');
   await mkdir(folder, { recursive: true });
