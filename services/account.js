@@ -1,16 +1,8 @@
 import { MINUTE_MS } from '@sabacho/functions/models/time.js';
-import { accountPreferences } from './preferences.js';
 
 const DELETION_DEADLINE_MS = 2 * MINUTE_MS;
 
-export function createAccount({
-  backend,
-  session,
-  deviceKey,
-  accountStorage,
-  preferences,
-  queryClient,
-}) {
+export function createAccount({ backend, session, deviceKey, queryClient }) {
   const query = (uid) => ({
     queryKey: ['account', uid],
     async queryFn() {
@@ -23,9 +15,10 @@ export function createAccount({
     query,
 
     async createTransferCode() {
-      const { queryKey } = query(session.uid());
+      const uid = session.uid();
       const { code } = await backend.call('createTransferCode');
-      queryClient.setQueryData(queryKey, { hasTransferCode: true });
+      session.requireSignedIn(uid);
+      queryClient.setQueryData(query(uid).queryKey, { hasTransferCode: true });
       return code;
     },
 
@@ -37,13 +30,15 @@ export function createAccount({
 
     async delete() {
       const uid = session.uid();
-      await backend.call('deleteAccount', {}, { ms: DELETION_DEADLINE_MS });
-      await session.signOut();
-      await Promise.all([
-        deviceKey.erase(),
-        accountStorage.erase(uid),
-        preferences.set(accountPreferences(uid), undefined),
-      ]);
+      try {
+        await backend.call('deleteAccount', {}, { ms: DELETION_DEADLINE_MS });
+      } catch (error) {
+        // Perhaps only the reply was lost.
+        await session.checkStanding();
+        if (session.uid() === uid) throw error;
+        return;
+      }
+      await session.forgetDeleted(uid);
     },
   };
 }

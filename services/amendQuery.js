@@ -1,10 +1,20 @@
+import { noop } from 'es-toolkit';
+
 /**
- * Applies a confirmed write to a cached query. A read that set out before the write is dropped,
- * since its answer would undo it on screen. With nothing cached, the query is read afresh.
+ * Applies a confirmed write to a cached query, which is no fresher for it. A read that set out
+ * before the write starts again, since its answer would undo the write on screen.
  */
-export async function amendQuery(queryClient, { queryKey }, change) {
-  await queryClient.cancelQueries({ queryKey, exact: true });
-  const known = queryClient.getQueryData(queryKey);
-  if (known === undefined) queryClient.invalidateQueries({ queryKey, exact: true });
-  else queryClient.setQueryData(queryKey, change(known));
+export function amendQuery(queryClient, { queryKey }, change) {
+  const query = queryClient.getQueryCache().find({ queryKey });
+  if (!query) return;
+  const { data, dataUpdatedAt: updatedAt, fetchStatus } = query.state;
+  if (data !== undefined) queryClient.setQueryData(queryKey, change(data), { updatedAt });
+
+  if (fetchStatus === 'fetching') {
+    // Silently, so that whoever awaits the old read gets the new one's answer.
+    query.cancel({ silent: true });
+    query.fetch().catch(noop);
+  } else if (data === undefined) {
+    queryClient.invalidateQueries({ queryKey, exact: true });
+  }
 }

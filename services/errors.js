@@ -18,6 +18,7 @@ const FIREBASE_CODES = {
   unauthenticated: 'refused',
   'not-found': 'gone',
   aborted: 'busy',
+  'already-exists': 'busy',
   'failed-precondition': 'busy',
   'resource-exhausted': 'busy',
   'auth/network-request-failed': 'offline',

@@ -1,7 +1,8 @@
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
 import { withDeadline } from './deadline.js';
-import { isUnanswered } from './errors.js';
+import { AppError, isUnanswered } from './errors.js';
+import { accountPreferences } from './preferences.js';
 
 // Why the server ended a session, by what it says of the phone's key.
 const NOTICES = {
@@ -12,9 +13,17 @@ const NOTICES = {
 };
 
 /** Who is signed in: `store` holds `uid`, and `notice` when the server ended the session. */
-export function createSession({ backend, deviceKey, listCache, preferences, crashReporter }) {
+export function createSession({
+  backend,
+  deviceKey,
+  listCache,
+  accountStorage,
+  preferences,
+  crashReporter,
+}) {
   const store = createStore(() => ({ uid: null, notice: null }));
   let checking = null;
+  let signOutsUnderWay = 0;
 
   async function become(uid, notice = null) {
     const previous = store.getState().uid;
@@ -24,8 +33,22 @@ export function createSession({ backend, deviceKey, listCache, preferences, cras
   }
 
   async function end(notice) {
-    await become(null, notice);
-    await signOut(backend.auth);
+    signOutsUnderWay++;
+    await Promise.all([
+      become(null, notice),
+      signOut(backend.auth).finally(() => signOutsUnderWay--),
+    ]);
+  }
+
+  // The answer can come after another account has signed in, and the key is then that account's.
+  async function forgetDeleted(uid, { notice = null, keepsKey = false } = {}) {
+    const isLatestAccount = [uid, null].includes(store.getState().uid);
+    await Promise.all([
+      isLatestAccount && end(notice),
+      isLatestAccount && !keepsKey && deviceKey.erase(),
+      accountStorage.erase(uid),
+      preferences.set(accountPreferences(uid), undefined),
+    ]);
   }
 
   async function endIfRevoked() {
@@ -34,14 +57,24 @@ export function createSession({ backend, deviceKey, listCache, preferences, cras
     const key = await deviceKey.read();
     const status = key && (await backend.call('describeKey', { key })).status;
     if (uid !== store.getState().uid) return;
-    if (status in NOTICES) await end(NOTICES[status]);
-    else if (!backend.auth.currentUser) await end('signed-out');
+    const notice = NOTICES[status];
+    // The key of a half-deleted account stays, since signing in with it finishes the deletion.
+    if (notice === 'account-deleted')
+      await forgetDeleted(uid, { notice, keepsKey: status === 'deleting' });
+    else if (notice || !backend.auth.currentUser) await end(notice ?? 'signed-out');
   }
 
   function checkStanding() {
     checking ??= endIfRevoked()
       .catch((error) => isUnanswered(error) || crashReporter.capture(error))
       .finally(() => (checking = null));
+    return checking;
+  }
+
+  function followFirebase(user) {
+    if (!user) checkStanding();
+    // A slow start names the stored user even though the player has signed out meanwhile.
+    else if (signOutsUnderWay === 0) become(user.uid);
   }
 
   async function enter(callable, data) {
@@ -57,12 +90,20 @@ export function createSession({ backend, deviceKey, listCache, preferences, cras
   return {
     store,
     uid: () => store.getState().uid,
+    checkStanding,
+    forgetDeleted,
+
+    /** The signed-in uid. Given the one that began a request, it throws if that player has left. */
+    requireSignedIn(uid = store.getState().uid) {
+      if (!uid || uid !== store.getState().uid) throw new AppError('signed-out');
+      return uid;
+    },
 
     start() {
       // Firebase names the stored user only after asking the server, which takes a minute on a
       // dead signal. The remembered uid opens the cached lists and drafts at once.
       store.setState({ uid: preferences.get('signedInUid') ?? null });
-      onAuthStateChanged(backend.auth, (user) => (user ? become(user.uid) : checkStanding()));
+      onAuthStateChanged(backend.auth, followFirebase);
       backend.status.subscribe((now, before) => now.refusals > before.refusals && checkStanding());
     },
 

@@ -77,7 +77,7 @@ export function createConnections({ backend, session, queryClient, profiles }) {
   async function relate(profileId, write) {
     const uid = session.uid();
     try {
-      await amendRelation(uid, profileId, await write(uid));
+      amendRelation(uid, profileId, await write(uid));
     } catch (error) {
       // A refusal usually means that the other player has changed something meanwhile.
       queryClient.invalidateQueries(relationQuery(uid, profileId));
@@ -119,10 +119,8 @@ export function createConnections({ backend, session, queryClient, profiles }) {
           ...player,
           likeCount: (player.likeCount ?? 0) + Number(liked) - Number(wasLiked),
         };
-      await Promise.all([
-        amendRelation(uid, profileId, { liked }),
-        amendQuery(queryClient, profiles.playerQuery(profileId), counted),
-      ]);
+      amendRelation(uid, profileId, { liked });
+      amendQuery(queryClient, profiles.playerQuery(profileId), counted);
     },
 
     setTeammate: (profileId, teammate) =>

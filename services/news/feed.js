@@ -1,5 +1,6 @@
 import { documentId, limit, orderBy, startAfter, where } from 'firebase/firestore';
 import { compareText, upsertById } from '../../utils/lists.js';
+import { amendQuery } from '../amendQuery.js';
 import { WHOLE_LIST_DEADLINE_MS } from '../deadline.js';
 import { toTimestamp } from '../documents.js';
 
@@ -28,11 +29,14 @@ const toArticle = (
   arrivedAt: known?.arrivedAt ?? updatedAt ?? 0,
 });
 
+function toArticles(documents, feed) {
+  const known = new Map(feed?.articles.map((article) => [article.id, article]));
+  return documents.map((document) => toArticle(document, known.get(document.id)));
+}
+
 function withChanges(feed, documents) {
-  const known = new Map(feed.articles.map((article) => [article.id, article]));
-  const changed = documents.map((document) => toArticle(document, known.get(document.id)));
   const oldest = feed.hasOlder && feed.articles.at(-1);
-  const articles = upsertById(feed.articles, changed)
+  const articles = upsertById(feed.articles, toArticles(documents, feed))
     .filter((article) => !oldest || newestFirst(article, oldest) <= 0)
     .sort(newestFirst);
   return { ...feed, articles, cursor: documents.at(-1).updatedAt };
@@ -53,7 +57,7 @@ export function createFeed({ backend, queryClient }) {
       limit(size),
     );
     return {
-      articles: documents.map((document) => toArticle(document)),
+      articles: toArticles(documents, cached()),
       hasOlder: documents.length === size,
     };
   }
@@ -75,19 +79,19 @@ export function createFeed({ backend, queryClient }) {
     return changed.length === 0 ? cached() : withChanges(cached(), changed);
   }
 
-  return {
-    query: () => ({ queryKey: QUERY_KEY, queryFn: refresh }),
+  const query = () => ({ queryKey: QUERY_KEY, queryFn: refresh });
 
-    async loadOlder(size) {
-      const oldest = cached().articles.at(-1);
-      const { articles, hasOlder } = await readPage(size, oldest);
-      const feed = cached();
-      if (feed.articles.at(-1)?.id !== oldest?.id) return;
-      queryClient.setQueryData(QUERY_KEY, {
-        ...feed,
-        articles: upsertById(feed.articles, articles),
-        hasOlder,
-      });
-    },
-  };
+  async function loadOlder(size) {
+    const before = cached();
+    const page = await readPage(size, before.articles.at(-1));
+    // A refresh passes over changes beyond the end of the run, and this page may predate them.
+    if (cached() !== before) return loadOlder(size);
+    amendQuery(queryClient, query(), (feed) => ({
+      ...feed,
+      articles: upsertById(feed.articles, page.articles).sort(newestFirst),
+      hasOlder: page.hasOlder,
+    }));
+  }
+
+  return { query, loadOlder };
 }

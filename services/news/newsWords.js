@@ -26,7 +26,7 @@ export function createNewsWords({ backend, session, queryClient }) {
       transaction.set(ref, changed);
       return changed;
     });
-    await amendQuery(queryClient, query(uid), () => words);
+    amendQuery(queryClient, query(uid), () => words);
   }
 
   return {

@@ -36,16 +36,13 @@ export function createSavedArticles({ backend, session, queryClient }) {
           savedAt: serverTimestamp(),
         });
       });
-      await amendQuery(queryClient, query(uid), (saved) => [
-        { id, ...copy },
-        ...withoutId(saved, id),
-      ]);
+      amendQuery(queryClient, query(uid), (saved) => [{ id, ...copy }, ...withoutId(saved, id)]);
     },
 
     async remove({ id }) {
       const uid = session.uid();
       await backend.remove(`${path(uid)}/${id}`);
-      await amendQuery(queryClient, query(uid), (saved) => withoutId(saved, id));
+      amendQuery(queryClient, query(uid), (saved) => withoutId(saved, id));
     },
   };
 }

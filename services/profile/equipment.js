@@ -4,6 +4,8 @@ import { limit, where } from 'firebase/firestore';
 import { upsertById, withoutId } from '../../utils/lists.js';
 import { amendQuery } from '../amendQuery.js';
 import { AppError } from '../errors.js';
+import { listGames } from '../records/dayGames.js';
+import { createTurns } from '../turns.js';
 
 const inOrder = (entries) => sortBy(entries, [({ order = 0 }) => order, 'id']);
 
@@ -12,21 +14,37 @@ export function createEquipment({ backend, session, queryClient, drafts }) {
   const read = async (uid) => inOrder(await backend.list(path(uid)));
   const ownQuery = (uid) => ({ queryKey: ['equipment', uid], queryFn: () => read(uid) });
 
-  /** `choose` gets the player's entries and returns those to write, which land together. */
-  async function write(choose) {
-    const uid = session.uid();
-    const changed = choose(await queryClient.ensureQueryData(ownQuery(uid))).map((entry) => ({
-      ...equipmentSchema.parse(entry),
-      id: entry.id,
-    }));
-    await backend.write((transaction) => {
-      for (const { id, ...entry } of changed) {
-        transaction.set(backend.ref(`${path(uid)}/${id}`), { ...entry, profileId: uid });
+  // Each change is worked out from the cached entries. So changes take turns, and one that may
+  // have landed unconfirmed has the entries read again.
+  const inTurn = createTurns();
+  const change = (uid, send) =>
+    inTurn(async () => {
+      session.requireSignedIn(uid);
+      const entries = await queryClient.fetchQuery(ownQuery(uid));
+      try {
+        const changed = await send(entries);
+        amendQuery(queryClient, ownQuery(uid), () => inOrder(changed));
+      } catch (error) {
+        queryClient.invalidateQueries(ownQuery(uid));
+        throw error;
       }
     });
-    await amendQuery(queryClient, ownQuery(uid), (entries) =>
-      inOrder(upsertById(entries, changed)),
-    );
+
+  /** `choose` gets the player's entries and returns those to write, which land together. */
+  function write(choose) {
+    const uid = session.uid();
+    return change(uid, async (entries) => {
+      const chosen = choose(entries).map(({ id, ...entry }) => ({
+        ...equipmentSchema.parse(entry),
+        id,
+      }));
+      await backend.write((transaction) => {
+        for (const { id, ...entry } of chosen) {
+          transaction.set(backend.ref(`${path(uid)}/${id}`), { ...entry, profileId: uid });
+        }
+      });
+      return upsertById(entries, chosen);
+    });
   }
 
   /** Adds or replaces the entry with `entry.id`. A new main gun relieves the old one. */
@@ -45,11 +63,7 @@ export function createEquipment({ backend, session, queryClient, drafts }) {
 
   async function hasGames(uid, id) {
     if ((await drafts.list(uid)).some(({ game }) => game?.equipmentId === id)) return true;
-    const used = await backend.list('gameRecords', [
-      where('profileId', '==', uid),
-      where('equipmentId', '==', id),
-      limit(1),
-    ]);
+    const used = await listGames(backend, uid, where('equipmentId', '==', id), limit(1));
     return used.length > 0;
   }
 
@@ -75,11 +89,14 @@ export function createEquipment({ backend, session, queryClient, drafts }) {
     async remove(entry) {
       const uid = session.uid();
       if (entry.category === 'gun' && (await hasGames(uid, entry.id))) {
+        session.requireSignedIn(uid);
         await save({ ...entry, retired: true, main: false });
         return 'retired';
       }
-      await backend.remove(`${path(uid)}/${entry.id}`);
-      await amendQuery(queryClient, ownQuery(uid), (entries) => withoutId(entries, entry.id));
+      await change(uid, async (entries) => {
+        await backend.remove(`${path(uid)}/${entry.id}`);
+        return withoutId(entries, entry.id);
+      });
       return 'removed';
     },
   };

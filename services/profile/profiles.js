@@ -18,7 +18,7 @@ export function createProfiles({ backend, session, queryClient, mediaStore }) {
   // Writes only the given fields and reads nothing, so a Like arriving meanwhile cannot fail it.
   async function change(uid, fields) {
     await backend.update(`profiles/${uid}`, fields);
-    await amendQuery(queryClient, ownQuery(uid), (profile) => ({ ...profile, ...fields }));
+    amendQuery(queryClient, ownQuery(uid), (profile) => ({ ...profile, ...fields }));
   }
 
   function parse(values) {
@@ -68,15 +68,16 @@ export function createProfiles({ backend, session, queryClient, mediaStore }) {
         transaction.set(ref, { ...fresh, createdAt: serverTimestamp() });
         return { ...fresh, id: uid };
       });
-      await amendQuery(queryClient, ownQuery(uid), () => profile);
+      amendQuery(queryClient, ownQuery(uid), () => profile);
     },
 
     update: (values) => change(session.uid(), parse(values)),
 
     async setAvatar(jpegUri) {
       const uid = session.uid();
-      const avatarUrl = await withDeadline(mediaStore.upload(jpegUri, `avatars/${uid}`));
-      await change(uid, { avatarUrl });
+      // An upload that lands after its deadline still replaces the file, so the url must follow.
+      const upload = mediaStore.upload(jpegUri, `avatars/${uid}`);
+      await withDeadline(upload.then((avatarUrl) => change(uid, { avatarUrl })));
     },
 
     async removeAvatar() {

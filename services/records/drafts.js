@@ -4,6 +4,7 @@ import { attempt, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { upsertById, withoutId } from '../../utils/lists.js';
+import { createTurns } from '../turns.js';
 
 const PREFIX = 'draft:';
 
@@ -26,15 +27,12 @@ const draftSchema = z.object({
  */
 export function createDrafts({ accountStorage, crashReporter }) {
   const store = createStore(() => ({ uid: null, drafts: [], unreadable: [] }));
-  let queue = Promise.resolve();
-
-  function inTurn(step) {
-    const result = queue.then(step);
-    queue = result.catch(() => {});
-    return result;
-  }
+  const inTurn = createTurns();
 
   async function load(uid) {
+    if (store.getState().uid === uid) return;
+    // Emptied first, so that a failed read cannot leave the previous account's drafts on show.
+    store.setState(store.getInitialState());
     const drafts = [];
     const unreadable = [];
     for (const [name, text] of uid ? await accountStorage.readAll(uid, PREFIX) : []) {
@@ -56,7 +54,7 @@ export function createDrafts({ accountStorage, crashReporter }) {
     /** `change` gets the draft as it stands and returns its successor, or null to remove it. */
     update: (uid, id, change) =>
       inTurn(async () => {
-        if (store.getState().uid !== uid) await load(uid);
+        await load(uid);
         const { drafts } = store.getState();
         const current = drafts.find((draft) => draft.id === id);
         const next = change(current);

@@ -1,35 +1,26 @@
-import { gameSchema } from '@sabacho/functions/models/game.js';
-import { recount } from '@sabacho/functions/models/totals.js';
-import { isEqual, pick, sortBy } from 'es-toolkit';
-import { documentId, limit, orderBy, serverTimestamp, startAfter, where } from 'firebase/firestore';
+import { documentId, limit, orderBy, serverTimestamp, startAfter } from 'firebase/firestore';
 import { upsertById, withoutId } from '../../utils/lists.js';
+import { countedGames, listGames, readDayGames } from './dayGames.js';
 
-const ENTERED_FIELDS = Object.keys(gameSchema.shape);
 const EXPORT_PAGE = 1000;
-
-const inPlayOrder = (documents) => sortBy(documents, ['createdAt']);
 
 /** Games as the server holds them. Screens change them only through the outbox. */
 export function createGames({ backend, session, queryClient, history }) {
-  const list = (uid, ...constraints) =>
-    backend.list('gameRecords', [where('profileId', '==', uid), ...constraints]);
-
-  async function readDay(uid, checkInId) {
-    const documents = await list(uid, where('checkInId', '==', checkInId));
-    return inPlayOrder(documents).map((document) => pick(document, ['id', ...ENTERED_FIELDS]));
+  // The two lists are stored apart, so the app can be killed with only one of them saved.
+  function cachedIfCurrent(uid, checkInId) {
+    const games = queryClient.getQueryData(query(uid, checkInId).queryKey);
+    return games && history.agreesWith(uid, checkInId, games) ? games : undefined;
   }
 
   const query = (uid, checkInId) => ({
     queryKey: ['games', uid, checkInId],
-    async queryFn({ queryKey, signal }) {
-      const { checkIns } = await queryClient.fetchQuery(history.query(uid));
-      const known = queryClient.getQueryData(queryKey);
-      const totals = checkIns.find(({ id }) => id === checkInId)?.totals;
-      if (known && isEqual(recount(known), totals)) return known;
-
-      const games = await readDay(uid, checkInId);
-      if (!signal.aborted && !isEqual(recount(games), totals))
-        await history.countGames(uid, checkInId, games);
+    async queryFn({ signal }) {
+      await queryClient.fetchQuery(history.query(uid));
+      const games =
+        cachedIfCurrent(uid, checkInId) ?? (await readDayGames(backend, uid, checkInId));
+      if (!signal.aborted && !history.agreesWith(uid, checkInId, games)) {
+        history.countGames(uid, checkInId, games);
+      }
       return games;
     },
   });
@@ -61,12 +52,13 @@ export function createGames({ backend, session, queryClient, history }) {
     /** Shows a sent draft in its day's list and totals without waiting for the server's recount. */
     async showSent(uid, { id, checkInId, game }) {
       const { queryKey } = query(uid, checkInId);
-      const known = queryClient.getQueryData(queryKey) ?? (await readDay(uid, checkInId));
+      const known =
+        cachedIfCurrent(uid, checkInId) ?? (await readDayGames(backend, uid, checkInId));
       await queryClient.cancelQueries({ queryKey });
       if (uid !== session.uid()) return;
       const games = game ? upsertById(known, [{ id, ...game }]) : withoutId(known, id);
       queryClient.setQueryData(queryKey, games);
-      await history.countGames(uid, checkInId, games);
+      history.countGames(uid, checkInId, games);
     },
 
     /** In pages, so that each request fits its deadline on a slow connection. */
@@ -76,10 +68,11 @@ export function createGames({ backend, session, queryClient, history }) {
       let page;
       do {
         const after = page ? [startAfter(page.at(-1).id)] : [];
-        page = await list(uid, orderBy(documentId()), ...after, limit(EXPORT_PAGE));
+        page = await listGames(backend, uid, orderBy(documentId()), ...after, limit(EXPORT_PAGE));
         documents.push(...page);
       } while (page.length === EXPORT_PAGE);
-      return inPlayOrder(documents);
+      session.requireSignedIn(uid);
+      return countedGames(documents);
     },
   };
 }

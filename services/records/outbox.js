@@ -16,10 +16,14 @@ export function createOutbox({ backend, session, drafts, games, clock, crashRepo
   const isDue = ({ missed, recheckAt = 0 }) => !missed && recheckAt <= clock.now();
 
   // The rules refuse for other reasons too, such as an account that has moved.
-  async function hasMissedWindow({ game, checkInId }, error) {
+  async function hasMissedWindow({ id, game, checkInId }, error) {
     if (!game || error.code !== 'refused') return false;
-    const [checkIn, now] = await Promise.all([backend.read(`checkIns/${checkInId}`), clock.sync()]);
-    return !isWindowOpen(checkIn, now);
+    const [checkIn, stored, now] = await Promise.all([
+      backend.read(`checkIns/${checkInId}`),
+      backend.read(`gameRecords/${id}`),
+      clock.sync(),
+    ]);
+    return Boolean(checkIn) && !stored && !isWindowOpen(checkIn, now);
   }
 
   /** Resolves to what is left of the draft afterwards. */
@@ -35,17 +39,26 @@ export function createOutbox({ backend, session, drafts, games, clock, crashRepo
     return { ...draft, recheckAt: clock.now() + RECHECK_AFTER_MS };
   }
 
-  async function sendDue() {
-    const uid = session.uid();
+  async function sendDue(uid) {
+    // A refusal may never lift, so it holds back only its own day, whose order it would upset.
+    const refusals = new Map();
+    const isNext = (draft) => isDue(draft) && !refusals.has(draft.checkInId);
+    await drafts.open(uid);
     let draft;
-    while ((draft = (await drafts.list(uid)).find(isDue))) {
+    while ((draft = (await drafts.list(uid)).find(isNext))) {
       store.setState({ sending: true });
       const sent = draft;
-      const remainder = await deliver(uid, sent);
+      const remainder = await deliver(uid, sent).catch((error) => {
+        if (error.code !== 'refused') throw error;
+        refusals.set(sent.checkInId, error);
+        return sent;
+      });
       if (uid !== session.uid()) return;
       // A draft that the player changed meanwhile stays, and goes out next.
       await drafts.update(uid, sent.id, (current) => (current === sent ? remainder : current));
     }
+    const [refusal] = refusals.values();
+    if (refusal) throw refusal;
   }
 
   /** Never rejects: the reason that sending stopped is in `store`. */
@@ -54,15 +67,16 @@ export function createOutbox({ backend, session, drafts, games, clock, crashRepo
     isRunWaiting = true;
     latestRun = latestRun.then(async () => {
       isRunWaiting = false;
-      const error = await sendDue().then(() => null, toAppError);
+      const uid = session.uid();
+      const error = await sendDue(uid).then(() => null, toAppError);
       if (error?.code === 'unexpected') crashReporter.capture(error.cause);
-      store.setState({ sending: false, error });
+      store.setState({ sending: false, error: uid === session.uid() ? error : null });
     });
     return latestRun;
   }
 
   async function put(checkInId, id, game) {
-    await drafts.update(session.uid(), id, (current) => ({
+    await drafts.update(session.requireSignedIn(), id, (current) => ({
       checkInId,
       game,
       missed: game ? current?.missed : undefined,
