@@ -12,8 +12,9 @@ const WRITTEN_HERE = { staleTime: 12 * HOUR_MS };
  * or not at all.
  */
 export const CACHED_LISTS = {
+  catalogueVersions: { maxBytes: 1 * KB, shared: true },
   fields: { maxBytes: 1100 * KB, shared: true },
-  guns: { maxBytes: 900 * KB, shared: true },
+  guns: { maxBytes: 1050 * KB, shared: true },
   makers: { maxBytes: 10 * KB, shared: true },
   newsSources: { maxBytes: 5 * KB, shared: true },
   articles: {
@@ -30,9 +31,9 @@ export const CACHED_LISTS = {
   account: { ...WRITTEN_HERE, maxBytes: 1 * KB },
   profile: { maxBytes: 4 * KB },
   equipment: { ...WRITTEN_HERE, maxBytes: 100 * KB },
-  avatar: { maxBytes: 65 * KB },
+  avatar: { maxBytes: 114 * KB },
   history: {
-    maxBytes: 800 * KB,
+    maxBytes: 600 * KB,
     shorten: ({ checkIns }, newest) => ({ checkIns: newest(checkIns), cursor: null }),
   },
   games: { maxBytes: 60 * KB },

@@ -1,7 +1,8 @@
 import { CACHED_LISTS } from './cachedLists.js';
+import { pack, seal, unpack, unseal } from './cacheText.js';
 
 // Raise this when the shape of a cached list changes: lists of another version are fetched anew.
-const CACHE_VERSION = 1;
+const VERSION_MARK = 'v1:';
 const NAMES = Object.keys(CACHED_LISTS);
 const ENVELOPE_BYTES = 32;
 
@@ -10,7 +11,7 @@ const isPrivate = (name) => !CACHED_LISTS[name]?.shared;
 const byteLength = (text) => new TextEncoder().encode(text).length;
 
 function fit(queryKey, data, room) {
-  const entry = JSON.stringify([queryKey, data]);
+  const entry = pack([queryKey, data]);
   const share = room / byteLength(entry);
   if (share >= 1) return entry;
   const { shorten } = CACHED_LISTS[queryKey[0]];
@@ -34,11 +35,11 @@ export function createListCache({ queryClient, storage, crashReporter }) {
     let room = CACHED_LISTS[name].maxBytes - ENVELOPE_BYTES;
     for (const { queryKey, state } of queries) {
       const entry = fit(queryKey, state.data, room);
-      if (!entry) break;
+      if (!entry) continue;
       room -= byteLength(entry) + 1;
       entries.push(entry);
     }
-    return `{"version":${CACHE_VERSION},"entries":[${entries.join()}]}`;
+    return VERSION_MARK + seal(`[${entries.join()}]`);
   }
 
   async function save(name) {
@@ -57,9 +58,10 @@ export function createListCache({ queryClient, storage, crashReporter }) {
   }
 
   async function restoreList(name) {
-    const stored = JSON.parse(await storage.getItem(storageKey(name)));
-    if (stored?.version !== CACHE_VERSION) return;
-    for (const [queryKey, data] of stored.entries) {
+    const stored = await storage.getItem(storageKey(name));
+    if (!stored?.startsWith(VERSION_MARK)) return;
+    const entries = JSON.parse(unseal(stored.slice(VERSION_MARK.length)));
+    for (const [queryKey, data] of entries.map(unpack)) {
       queryClient.setQueryData(queryKey, data, { updatedAt: 0 });
     }
   }
