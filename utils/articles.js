@@ -8,16 +8,16 @@ const SUGGESTIONS_MAX = 12;
 const foldedText = perObject(({ title, summary }) => fold(`${title} ${summary}`));
 
 // Japanese has no word boundaries, but "AK" must not match "make", nor "M4" match "M40".
-function wordPattern(word) {
-  const folded = fold(word);
+function wordPattern(folded) {
   const runOf = (character) => ['a-z', '0-9'].find((run) => new RegExp(`[${run}]`).test(character));
   const [first, last] = [runOf(folded[0]), runOf(folded.at(-1))];
   return `${first ? `(?:^|[^${first}])` : ''}${escapeRegExp(folded)}${last ? `(?![${last}])` : ''}`;
 }
 
 function mentionsAny(words) {
-  if (words.length === 0) return () => false;
-  const pattern = new RegExp(words.map(wordPattern).join('|'));
+  const patterns = words.map(fold).filter(Boolean).map(wordPattern);
+  if (patterns.length === 0) return () => false;
+  const pattern = new RegExp(patterns.join('|'));
   return (article) => pattern.test(foldedText(article));
 }
 

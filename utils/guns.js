@@ -4,7 +4,8 @@ import { compareText, perObject } from './lists.js';
 // Nobody remembers where a model name has its hyphen: "vsr10" has to find VSR-10.
 const unpunctuated = (text) => text.replace(/[-\s.・/]/g, '');
 
-const searchText = (...names) => unpunctuated(fold(names.join('|')));
+// Joined by a space, which no term holds and which sorts M4 before M4A1.
+const searchText = (...names) => names.map((name = '') => unpunctuated(fold(name))).join(' ');
 
 const index = perObject((guns) =>
   guns
