@@ -8,6 +8,7 @@ import { createBackend } from '../../services/backend.js';
 import { createServices } from '../../services/index.js';
 import { memoryDevice } from './memoryDevice.js';
 import { ports } from './ports.js';
+import { REQUESTS } from './signal.js';
 
 /**
  * The app's own services in Node, on the test emulators, signed in as `player` when given.
@@ -30,23 +31,49 @@ export async function openPhone({
   if (player) await restoreAuth(firebase, await device.keyStore.read());
 
   const crashes = [];
-  const services = createServices({
-    backend,
-    storage: device.storage,
-    keyStore: device.keyStore,
-    randomBytes,
-    crashReporter: { capture: (error) => void crashes.push(error) },
-    ...platform(backend),
-  });
-  await services.ready;
-  await setImmediate();
 
-  async function close() {
-    await services.listCache.saved();
-    services.queryClient.clear();
-    await deleteApp(firebase.app);
+  async function launch() {
+    let isKilled = false;
+    const whileRunning = (part, methods) => stoppable(() => isKilled, part, methods);
+    const services = createServices({
+      backend: whileRunning(backend, REQUESTS),
+      storage: whileRunning(device.storage),
+      keyStore: whileRunning(device.keyStore),
+      randomBytes,
+      crashReporter: { capture: (error) => void crashes.push(error) },
+      ...platform(backend),
+    });
+    await services.ready;
+    await setImmediate();
+
+    return {
+      ...services,
+      device,
+      crashes,
+
+      async close() {
+        if (!isKilled) await services.listCache.saved();
+        services.queryClient.clear();
+        await deleteApp(firebase.app);
+      },
+
+      /** Kills the app, with no time to save anything, and resolves to the one that starts next. */
+      relaunch() {
+        isKilled = true;
+        return launch();
+      },
+    };
   }
-  return { ...services, device, crashes, close };
+  return launch();
+}
+
+/** `part`, whose `methods` do nothing and never answer once `isStopped()`. */
+function stoppable(isStopped, part, methods = Object.keys(part)) {
+  const guarded = { ...part };
+  for (const name of methods) {
+    guarded[name] = (...values) => (isStopped() ? new Promise(() => {}) : part[name](...values));
+  }
+  return guarded;
 }
 
 // A real phone starts with Firebase's stored user; in Node that user is kept only in memory.
