@@ -27,7 +27,7 @@ export function Button({ label, kind = 'primary', icon, busy, disabled, compact,
       style={[
         styles.button,
         { backgroundColor: colors[ground] },
-        ground && !compact && styles.tall,
+        (fill || (ground && !compact)) && styles.tall,
         fill && styles.fill,
       ]}
       {...props}
@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
   },
   tall: { minHeight: SIZE.action },
-  fill: { flex: 1, alignSelf: 'stretch', paddingHorizontal: SPACE.sm },
+  fill: { flex: 1, alignSelf: 'stretch', paddingHorizontal: SPACE.xs },
   label: { flexShrink: 1 },
 });

@@ -39,15 +39,15 @@ export function Chip({
   );
 }
 
-/** One line of chips that scrolls sideways. */
-export function ChipBar({ role, children }) {
+/** One line of chips that scrolls sideways. With `bleed` it reaches over its parent's side margins. */
+export function ChipBar({ role, bleed, children }) {
   const styles = useStyles();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={[styles.scroller, bleed && styles.bleed]}
     >
       <View role={role} style={styles.bar}>
         {children}
@@ -57,7 +57,7 @@ export function ChipBar({ role, children }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { flexShrink: 1, maxWidth: 260 },
+  target: { flexShrink: 1, maxWidth: 220 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -71,6 +71,7 @@ const useStyles = themedStyles((colors) => ({
   selected: { backgroundColor: colors.accent },
   label: { flexShrink: 1 },
   scroller: { flexGrow: 0, flexShrink: 0 },
+  bleed: { marginHorizontal: -SPACE.lg },
   bar: {
     flexDirection: 'row',
     gap: SPACE.sm,

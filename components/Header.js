@@ -15,7 +15,7 @@ export function Header({ title, subtitle, root, actions = [] }) {
       {!root && (
         <IconButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />
       )}
-      <Stack fill style={root && styles.rootTitle}>
+      <Stack fill style={[root && styles.rootTitle, actions.length === 0 && styles.lastItem]}>
         <Text role="heading" variant={root ? 'display' : 'title'} numberOfLines={1}>
           {title}
         </Text>
@@ -30,5 +30,6 @@ export function Header({ title, subtitle, root, actions = [] }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: 60, padding: SPACE.xs },
+  lastItem: { paddingRight: SPACE.md },
   rootTitle: { paddingLeft: SPACE.md },
 });

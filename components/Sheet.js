@@ -29,7 +29,7 @@ export function Sheet({ title, onClose, padded, footer, children }) {
             <View
               role="dialog"
               aria-label={title}
-              style={[styles.dialog, { paddingBottom: insets.bottom }]}
+              style={[styles.dialog, { paddingBottom: insets.bottom + SPACE.sm }]}
             >
               <Stack row style={styles.header}>
                 <Text

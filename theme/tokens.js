@@ -57,4 +57,5 @@ export const TYPE = {
   label: { fontSize: 14, lineHeight: 20, fontWeight: '700' },
   small: { fontSize: 14, lineHeight: 20 },
   caption: { fontSize: 13, lineHeight: 18 },
+  tab: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 };

@@ -58,12 +58,12 @@ export default {
     minutesLeft: '{{minutes}} min left',
   },
   units: {
-    metres: '{{value}} m',
-    kilometres: '{{value}} km',
-    millimetres: '{{value}} mm',
-    grams: '{{value}} g',
-    metresPerSecond: '{{value}} m/s',
-    joules: '{{value}} J',
+    metres: '{{value}}\u00a0m',
+    kilometres: '{{value}}\u00a0km',
+    millimetres: '{{value}}\u00a0mm',
+    grams: '{{value}}\u00a0g',
+    metresPerSecond: '{{value}}\u00a0m/s',
+    joules: '{{value}}\u00a0J',
   },
   crash: {
     title: 'Something went wrong',

@@ -74,8 +74,6 @@ export default {
     unsent: 'Unsent',
     unsentCount: '{{unsent}} unsent',
     sendNow: 'Send now',
-    keptOnPhone_one: '{{count}} change is kept on this phone.',
-    keptOnPhone_other: '{{count}} changes are kept on this phone.',
     missedHint:
       'This game was not sent before the entry window closed. It stays on this phone, outside your totals, until you discard it.',
     unreadable_one:

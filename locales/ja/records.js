@@ -72,7 +72,6 @@ export default {
     unsent: '未送信',
     unsentCount: '未送信{{unsent}}件',
     sendNow: '今すぐ送信',
-    keptOnPhone_other: '{{count}}件を端末に保存しています。',
     missedHint:
       '受付終了までに送信できなかったゲームです。戦績には含まれず、破棄するまでこの端末に残ります。',
     unreadable_other:

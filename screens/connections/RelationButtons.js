@@ -85,7 +85,7 @@ export function RelationButtons({ profile: { id }, relation, changing }) {
         {button(
           relation.teammate ? 'removeTeammate' : 'addTeammate',
           () => connections.setTeammate(id, !relation.teammate),
-          { ...secondary, compact: true },
+          secondary,
         )}
         {comradeButton}
       </Stack>

@@ -4,6 +4,7 @@ import { Avatar } from '../../components/Avatar.js';
 import { RowCard } from '../../components/Card.js';
 import { Figures } from '../../components/Figures.js';
 import { ShareCardScreen } from '../../components/ShareCardScreen.js';
+import { Spinner } from '../../components/Spinner.js';
 import { Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { useWording } from '../../contexts/LanguageContext.js';
@@ -17,7 +18,7 @@ import { ResultTile } from './ResultTile.js';
 function DayCard({ day }) {
   const { t, format } = useWording();
   const { profile } = useViewer();
-  const games = useDayGames(day.id).query.data ?? NONE;
+  const { data: games = NONE, isLoading } = useDayGames(day.id).query;
   return (
     <ShareCardScreen
       title={t('log.shareDay')}
@@ -30,6 +31,7 @@ function DayCard({ day }) {
         <Figures tally={day.totals} names={['kills', 'deaths', 'ratio']} />
       </RowCard>
       <Stack row wrap style={styles.results}>
+        {isLoading && <Spinner />}
         {games.map(({ id, result }) => (
           <ResultTile key={id} result={result} />
         ))}

@@ -1,6 +1,6 @@
 import { GAME_MODES } from '@sabacho/functions/models/game.js';
 import { uniq } from 'es-toolkit';
-import { Chip } from '../../components/Chip.js';
+import { Chip, ChipBar } from '../../components/Chip.js';
 import { OptionChip } from '../../components/Menu.js';
 import { Stack } from '../../components/Stack.js';
 import { useWording } from '../../contexts/LanguageContext.js';
@@ -20,7 +20,7 @@ export function GameFields({ game, onChange }) {
   ]);
   return (
     <Stack gap="xs">
-      <Stack row gap="sm">
+      <ChipBar bleed>
         <OptionChip
           title={t('log.mode')}
           noneLabel={t('common.notSet')}
@@ -46,7 +46,7 @@ export function GameFields({ game, onChange }) {
           selected={game.tookFlag}
           onPress={() => onChange({ tookFlag: game.tookFlag ? undefined : true })}
         />
-      </Stack>
+      </ChipBar>
       <CountKeys
         label={t('stats.kills')}
         value={game.kills}

@@ -28,7 +28,9 @@ function MatchLog({ day }) {
   const subtitle = (
     <Stack row wrap gap="sm">
       <Text variant="caption" tone="muted">
-        {t('log.checkedIn', { time: format.date(day.checkedInAt, isOpen ? 'time' : 'dayAndTime') })}
+        {isOpen
+          ? t('log.checkedIn', { time: format.date(day.checkedInAt, 'time') })
+          : format.date(day.checkedInAt, 'dayAndTime')}
       </Text>
       <Text variant="caption" tone={isOpen ? (isClosingSoon ? 'bad' : 'good') : 'muted'}>
         {isOpen ? format.timeLeft(msLeft) : t('log.closed')}

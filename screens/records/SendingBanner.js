@@ -22,7 +22,7 @@ export function SendingBanner() {
         banner
         icon="cloud-off-outline"
         message={errorText(error)}
-        detail={t('log.keptOnPhone', { count: unsent })}
+        detail={t('log.unsentCount', { unsent })}
         actions={[{ label: t('log.sendNow'), busy: sending, onPress: outbox.send }]}
       />
     );
