@@ -6,8 +6,25 @@ const BACKEND = new RegExp(`:(${ports.auth}|${ports.firestore}|${ports.functions
 
 /** One player's browser, driven by what is on screen. */
 export class Phone {
+  #errors = [];
+  // Chromium's own line for any request that is refused or cut off.
+  #allowedErrors = [/^Failed to load resource/];
+
   constructor(page) {
     this.page = page;
+    page.on('pageerror', (error) => this.#errors.push(error.stack));
+    page.on('console', (line) => line.type() === 'error' && this.#errors.push(line.text()));
+  }
+
+  /** For a test that breaks the phone on purpose, and so causes crash reports. */
+  allowErrors(pattern) {
+    this.#allowedErrors.push(pattern);
+  }
+
+  unexpectedErrors() {
+    return this.#errors.filter(
+      (text) => !this.#allowedErrors.some((pattern) => pattern.test(text)),
+    );
   }
 
   role(role, name) {
@@ -62,8 +79,25 @@ export class Phone {
     await this.open('/sign-in');
     await this.holdKeyOf(player);
     await this.tap(/^(Sign in|ログイン)$/);
-    await expect(this.role('heading', /^(News|ニュース)$/)).toBeVisible();
+    await this.reachesNews();
     if (path) await this.open(path);
+  }
+
+  async signUp(name) {
+    await this.tap('Sign in');
+    await this.fill('Display name', name);
+    await this.tap('Tokyo', 'checkbox');
+    await this.tap('Save');
+  }
+
+  async signOut() {
+    await this.open('/settings');
+    await this.tap(/^(Sign out|ログアウト)$/);
+    await this.reachesNews();
+  }
+
+  reachesNews() {
+    return this.role('heading', /^(News|ニュース)$/).waitFor();
   }
 
   async inDevPanel(name, role = 'radio') {

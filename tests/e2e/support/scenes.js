@@ -49,7 +49,7 @@ async function visitor({ phone, t, look, visit }) {
 async function records({ phone, t, look, visit }) {
   const veteran = await seedVeteran(db);
   const field = await starterField();
-  const games = sampleGames({ seed: 7, count: 7, skill: 2, equipmentIds: ['m4'] });
+  const games = sampleGames({ seed: 9, count: 7, skill: 2, equipmentIds: ['m4'] });
   const [today] = await seedDays(db, veteran.uid, [
     { field, checkedInAt: Date.now() - 3.8 * HOUR_MS, games },
   ]);
@@ -106,8 +106,7 @@ async function people({ phone, t, look, visit }) {
   await look('requests');
   await visit('news-words', '/news/words');
   await visit('settings', '/settings');
-  await phone.tap(t('settings.signOut'));
-  await phone.role('heading', t('tabs.News')).waitFor();
+  await phone.signOut();
   await phone.signIn(other);
   await visit('player', `/players/${player.uid}`);
 }
