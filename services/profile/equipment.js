@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { limit, where } from 'firebase/firestore';
 import { upsertById, withoutId } from '../../utils/lists.js';
 import { amendQuery } from '../amendQuery.js';
-import { AppError } from '../errors.js';
+import { AppError, isUnanswered } from '../errors.js';
 import { listGames } from '../records/dayGames.js';
 import { createTurns } from '../turns.js';
 
@@ -25,7 +25,7 @@ export function createEquipment({ backend, session, queryClient, drafts }) {
         const changed = await send(entries);
         amendQuery(queryClient, ownQuery(uid), () => inOrder(changed));
       } catch (error) {
-        queryClient.invalidateQueries(ownQuery(uid));
+        if (isUnanswered(error)) queryClient.invalidateQueries(ownQuery(uid));
         throw error;
       }
     });
