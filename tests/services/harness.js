@@ -1,5 +1,7 @@
 import { onTestFinished, vi } from 'vitest';
+import { createFirestoreMediaStore } from '../../services/profile/firestoreMediaStore.js';
 import { gameRows } from '../../utils/gameRows.js';
+import { JPEG_URI_PREFIX } from '../../utils/urls.js';
 import { newPlayer } from '../support/admin.js';
 import { openPhone } from '../support/phone.js';
 import { playerAtField } from '../support/records.js';
@@ -20,7 +22,11 @@ export const ARTICLE = {
 /** A phone, closed when the test ends, and the signal that its requests go through. */
 export async function phoneWithSignal(options = {}) {
   const signal = createSignal();
-  const phone = await openPhone({ ...options, wrapBackend: signal.wrap });
+  const phone = await openPhone({
+    platform: (backend) => ({ mediaStore: createFirestoreMediaStore(backend) }),
+    ...options,
+    wrapBackend: signal.wrap,
+  });
   onTestFinished(phone.close);
   return { phone, signal, player: options.player, uid: options.player?.uid };
 }
@@ -82,3 +88,5 @@ export async function outcomeAfter(ms, start) {
   await vi.advanceTimersByTimeAsync(ms).finally(vi.useRealTimers);
   return outcome;
 }
+
+export const jpegUri = (bytes) => JPEG_URI_PREFIX + Buffer.from(bytes).toString('base64');
