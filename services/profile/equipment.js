@@ -85,10 +85,10 @@ export function createEquipment({ backend, session, queryClient, drafts }) {
           .map((entry) => ({ ...entry, order: ids.indexOf(entry.id) + 1 }));
       }),
 
-    /** A gun with games is retired instead, so that those records keep its name. */
+    /** An entry with games is retired instead, so that those records keep its name. */
     async remove(entry) {
       const uid = session.uid();
-      if (entry.category === 'gun' && (await hasGames(uid, entry.id))) {
+      if (await hasGames(uid, entry.id)) {
         session.requireSignedIn(uid);
         await save({ ...entry, retired: true, main: false });
         return 'retired';

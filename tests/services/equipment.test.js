@@ -43,13 +43,13 @@ test('entries can be reordered, and Undo puts a removed one back in its place', 
   expect(await entries(phone)).toEqual(['a', 'c', 'b']);
 });
 
-test('a gun with games, sent or not, is retired instead of removed', async () => {
+test('a gun with games, sent or not, is retired, even once filed as something else', async () => {
   const games = [{ ...win(1), equipmentId: 'm4' }];
   const { phone, signal, checkInId } = await phoneAtField({ games });
   signal.fate = dropped;
   await enter(phone, checkInId, { ...win(2), equipmentId: 'ak' });
   signal.fate = delivered;
-  for (const entry of [gun('m4', { main: true }), gun('ak')]) {
+  for (const entry of [gun('m4', { main: true }), gun('ak', { category: 'other' })]) {
     await phone.equipment.save(entry);
     expect(await phone.equipment.remove(entry)).toBe('retired');
   }
