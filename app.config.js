@@ -49,7 +49,7 @@ export default {
   extra: { hasAndroidMapKey: Boolean(mapKey) },
   plugins: [
     '@sentry/react-native',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(PURPOSES) }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: AMBER }],
     [
