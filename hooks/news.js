@@ -32,7 +32,8 @@ export function useSourceName({ sourceId, sourceName = '' }) {
 }
 
 export function useReadMarks() {
-  const [readIds = NONE, setReadIds] = useAccountPreference('readArticleIds');
+  const [storedIds, setReadIds] = useAccountPreference('readArticleIds');
+  const readIds = Array.isArray(storedIds) ? storedIds : NONE;
   const [readUpTo = -1, markAllReadUpTo] = useAccountPreference('readArticlesUpTo');
   const read = useMemo(() => new Set(readIds), [readIds]);
   return {

@@ -23,22 +23,22 @@ export function createSession({
 }) {
   const store = createStore(() => ({ uid: null, notice: null }));
   let checking = null;
-  let signOutsUnderWay = 0;
 
   async function become(uid, notice = null) {
     const previous = store.getState().uid;
     store.setState({ uid, notice });
-    if (previous && previous !== uid) await listCache.clearPrivate().catch(crashReporter.capture);
-    await preferences.set('signedInUid', uid);
+    await Promise.all([
+      preferences.set('signedInUid', uid),
+      previous && previous !== uid && listCache.clearPrivate().catch(crashReporter.capture),
+    ]);
   }
 
   async function end(notice) {
-    signOutsUnderWay++;
-    await Promise.all([
-      become(null, notice),
-      signOut(backend.auth).finally(() => signOutsUnderWay--),
-    ]);
+    await Promise.all([become(null, notice), signOut(backend.auth)]);
   }
+
+  // On a dead signal Firebase is slow to forget its user, and the app may be closed before it has.
+  const hasSignedOut = () => preferences.get('signedInUid') === null;
 
   // The answer can come after another account has signed in, and the key is then that account's.
   async function forgetDeleted(uid, { notice = null, keepsKey = false } = {}) {
@@ -73,8 +73,7 @@ export function createSession({
 
   function followFirebase(user) {
     if (!user) checkStanding();
-    // A slow start names the stored user even though the player has signed out meanwhile.
-    else if (signOutsUnderWay === 0) become(user.uid);
+    else if (!hasSignedOut()) become(user.uid);
   }
 
   async function enter(callable, data) {
@@ -103,6 +102,7 @@ export function createSession({
       // Firebase names the stored user only after asking the server, which takes a minute on a
       // dead signal. The remembered uid opens the cached lists and drafts at once.
       store.setState({ uid: preferences.get('signedInUid') ?? null });
+      if (hasSignedOut()) signOut(backend.auth).catch(crashReporter.capture);
       onAuthStateChanged(backend.auth, followFirebase);
       backend.status.subscribe((now, before) => now.refusals > before.refusals && checkStanding());
     },
