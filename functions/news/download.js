@@ -5,7 +5,7 @@ const FEED_MAX_MB = 5;
 export const FEED_MAX_BYTES = FEED_MAX_MB * 1024 * 1024;
 
 /** Leaves time to store the other sources' articles within ten seconds. */
-export const FEED_DEADLINE_MS = 8 * SECOND_MS;
+const FEED_DEADLINE_MS = 8 * SECOND_MS;
 
 const HEADERS = {
   'user-agent': 'Sabacho/1.0 (feed reader)',

@@ -1,7 +1,7 @@
 import { fold } from '@sabacho/functions/models/text.js';
 
 /** For matching a word against a list: Name_Kana is namekana, and Ōsaka is osaka. */
-export const spellingKey = (text) =>
+const spellingKey = (text) =>
   fold(text)
     .normalize('NFD')
     // Latin accents go. The kana voicing marks, U+3099 and U+309A, tell words apart and stay.

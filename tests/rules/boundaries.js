@@ -1,7 +1,7 @@
 import { ID_MAX } from '@sabacho/functions/models/values.js';
 import { expect } from 'vitest';
 
-export const BLANKS = ['', '   ', '\u3000\u3000', ' \t\n\v\u00a0\u2028\ufeff'];
+const BLANKS = ['', '   ', '\u3000\u3000', ' \t\n\v\u00a0\u2028\ufeff'];
 
 /** Texts on both sides of a limit. An emoji and 𠮷 each count as two. */
 export const textsAround = (limit) => [
