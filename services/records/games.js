@@ -5,7 +5,7 @@ import { countedGames, listGames, readDayGames } from './dayGames.js';
 const EXPORT_PAGE = 1000;
 
 /** Games as the server holds them. Screens change them only through the outbox. */
-export function createGames({ backend, session, queryClient, history }) {
+export function createGames({ backend, session, queryClient, listCache, history }) {
   // The two lists are stored apart, so the app can be killed with only one of them saved.
   function cachedIfCurrent(uid, checkInId) {
     const games = queryClient.getQueryData(query(uid, checkInId).queryKey);
@@ -59,6 +59,8 @@ export function createGames({ backend, session, queryClient, history }) {
       const games = game ? upsertById(known, [{ id, ...game }]) : withoutId(known, id);
       queryClient.setQueryData(queryKey, games);
       history.countGames(uid, checkInId, games);
+      // The draft goes next. Were the app killed before this is stored, the game would seem lost.
+      await listCache.saved();
     },
 
     /** In pages, so that each request fits its deadline on a slow connection. */
