@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { BackgroundWork } from './components/BackgroundWork.js';
 import { ConfirmSheet } from './components/ConfirmSheet.js';
 import { CrashNotice } from './components/CrashNotice.js';
+import { BehindSheets } from './components/Sheet.js';
 import { ToastHost } from './components/ToastHost.js';
 import { ConfirmProvider } from './contexts/ConfirmContext.js';
 import { LanguageProvider } from './contexts/LanguageContext.js';
@@ -31,7 +32,9 @@ export default function App({ services }) {
               <ViewerProvider>
                 <PaperProvider theme={PAPER_THEMES[useScheme()]}>
                   <ConfirmProvider Dialog={ConfirmSheet}>
-                    <RootNavigator />
+                    <BehindSheets>
+                      <RootNavigator />
+                    </BehindSheets>
                     <SessionEndedSheet />
                     <BackgroundWork />
                   </ConfirmProvider>

@@ -1,7 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE, themedStyles } from '../theme/index.js';
 import { Section } from './Card.js';
@@ -41,11 +40,16 @@ export function CardList({
   const styles = useStyles();
   const list = useRef(null);
   const items = useMemo(() => flatten(sections), [sections]);
-  const refreshing = useMutation({ mutationFn: () => onRefresh() });
+  const [isRefreshing, setRefreshing] = useState(false);
   useScrollToTop(list);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [resetOn]);
+
+  function refresh() {
+    setRefreshing(true);
+    onRefresh().finally(() => setRefreshing(false));
+  }
 
   const renderItem = ({ item: { title, row, isFirst, isLast } }) =>
     row ? (
@@ -69,8 +73,8 @@ export function CardList({
       ListHeaderComponent={header && <View style={[styles.header, styles.gap]}>{header}</View>}
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
-      refreshing={refreshing.isPending}
-      onRefresh={onRefresh && (() => refreshing.mutate())}
+      refreshing={isRefreshing}
+      onRefresh={onRefresh && refresh}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={NO_ANCHORING}

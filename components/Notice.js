@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useErrorText } from '../hooks/feedback.js';
+import { useAnnouncement, useErrorText } from '../hooks/feedback.js';
 import { RADIUS, SIZE, SPACE, useColors } from '../theme/index.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
@@ -21,12 +21,12 @@ export function Notice({
 }) {
   const { ground, tone } = MOODS[mood];
   const isError = mood === 'error';
+  useAnnouncement(isError && message);
   return (
     <Stack
       row
       wrap
       role={isError ? 'alert' : 'status'}
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: useColors()[ground] }, banner && styles.banner]}
     >
       <Stack row gap="sm" style={styles.message}>

@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { useWording } from '../contexts/LanguageContext.js';
+import { useAnnouncement } from '../hooks/feedback.js';
 import { RADIUS, SPACE } from '../theme/index.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
@@ -9,10 +10,12 @@ import { Text } from './Text.js';
 /** `limits` fills in the `min` and `max` of the message. */
 export function FieldError({ error, limits }) {
   const { t } = useWording();
+  const message = error && t(`validation.${error.message}`, limits);
+  useAnnouncement(message);
   if (!error) return null;
   return (
     <Text role="alert" variant="small" tone="bad">
-      {t(`validation.${error.message}`, limits)}
+      {message}
     </Text>
   );
 }
@@ -41,6 +44,8 @@ export function TextField({ form, name, label, hint, min, max, beside, ...input 
           onBlur={onBlur}
           outlineStyle={styles.outline}
           contentStyle={input.multiline && styles.multiline}
+          // iOS lifts a multiline field clear of the keyboard only when it cannot scroll itself.
+          scrollEnabled={false}
           style={styles.input}
           {...input}
         />

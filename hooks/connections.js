@@ -1,3 +1,4 @@
+import { likeCountAfter } from '@sabacho/functions/models/connection.js';
 import { useEffect, useState } from 'react';
 import { useServices } from '../contexts/ServicesContext.js';
 import { useViewer } from '../contexts/ViewerContext.js';
@@ -29,8 +30,7 @@ export function useLike(profile, relation) {
     sending.mutate(!liked, { onSettled: () => setWanted(null) });
   }
 
-  const count = (profile.likeCount ?? 0) + Number(liked) - Number(relation.liked);
-  return { liked, count: Math.max(count, Number(liked)), toggle };
+  return { liked, count: likeCountAfter(profile, relation.liked, liked), toggle };
 }
 
 export function usePushMessages() {

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { AccessibilityInfo } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { useWording } from '../contexts/LanguageContext.js';
 import { toAppError } from '../services/errors.js';
@@ -10,12 +11,21 @@ const TOAST_WITH_ACTION_MS = 8000;
 /** `action` is an optional `{ label, onPress }`. */
 export function showToast(message, action) {
   AccessibilityInfo.announceForAccessibility(message);
+  // On Android the toast would come up behind the keyboard.
+  Keyboard.dismiss();
   Toast.show({
     type: 'plain',
     text1: message,
     props: { action },
     visibilityTime: action ? TOAST_WITH_ACTION_MS : TOAST_MS,
   });
+}
+
+/** Has a screen reader say `message` when it appears. iOS has no live regions to do so. */
+export function useAnnouncement(message) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 }
 
 /** Turns any failure into its line of the locales' `errors` table. */

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useConfirm } from '../contexts/ConfirmContext.js';
+import { useServices } from '../contexts/ServicesContext.js';
 import { showToast } from './feedback.js';
 
 /** A form checked against `schema` when saved. A failed `save` leaves all that was typed in place. */
@@ -31,4 +32,10 @@ export function useScreenForm({ savedMessage, ...options }) {
   }, [isSaved, savedMessage, navigation]);
 
   return form;
+}
+
+/** The id of the document that a form will create. It stays the same, so a retry cannot double it. */
+export function useNewId() {
+  const [id] = useState(useServices().backend.newId);
+  return id;
 }

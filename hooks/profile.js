@@ -4,7 +4,8 @@ import { NONE, useOwnQuery } from './queries.js';
 
 export const useOwnProfile = () => useOwnQuery(useServices().profiles.ownQuery);
 
-export const usePlayer = (profileId) => useQuery(useServices().profiles.playerQuery(profileId));
+export const usePlayer = (profileId, options) =>
+  useQuery({ ...useServices().profiles.playerQuery(profileId), ...options });
 
 export const useAvatarUri = (url) =>
   useQuery({ ...useServices().profiles.avatarQuery(url), enabled: Boolean(url) }).data;

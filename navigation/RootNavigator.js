@@ -21,31 +21,24 @@ const screensOf = (routes, standIn) =>
     <RootStack.Screen key={name} name={name} component={standIn ?? screen} />
   ));
 
-function screensFor(stage) {
-  if (stage === 'newcomer')
-    return <RootStack.Screen name="Onboarding" component={OnboardingScreen} />;
-  const isVisitor = stage === 'visitor';
-  return (
-    <>
-      <RootStack.Screen name="Tabs" component={Tabs} />
-      {screensOf(PUBLIC_ROUTES)}
-      {isVisitor && screensOf(VISITOR_ROUTES)}
-      {screensOf(PLAYER_ROUTES, isVisitor ? SignInScreen : undefined)}
-    </>
-  );
-}
+// What a link to a player's screen shows until there is a player.
+const GATES = { visitor: SignInScreen, newcomer: OnboardingScreen };
 
-function routesAfterChange(stage, awaited) {
-  if (stage === 'newcomer') return [{ name: 'Onboarding' }];
-  return [{ name: 'Tabs' }, ...(stage === 'player' && awaited ? [awaited] : [])];
-}
+const screensFor = (stage) => (
+  <>
+    <RootStack.Screen name="Tabs" component={stage === 'newcomer' ? OnboardingScreen : Tabs} />
+    {screensOf(PUBLIC_ROUTES)}
+    {stage === 'visitor' && screensOf(VISITOR_ROUTES)}
+    {screensOf(PLAYER_ROUTES, GATES[stage])}
+  </>
+);
 
 export function RootNavigator() {
   const { t } = useWording();
   const { links } = useServices();
   const { uid, stage } = useViewer();
   const theme = NAVIGATION_THEMES[useScheme()];
-  const linking = useMemo(() => linkingFor(links.to('')), [links]);
+  const linking = useMemo(() => linkingFor(links), [links]);
 
   // Each viewer gets a new navigator, so no screen of one account is left for the next. Only the
   // first opens the link that started the app; `awaited` carries a link on through sign-in.
@@ -53,16 +46,14 @@ export function RootNavigator() {
   const [awaited, setAwaited] = useState(null);
   const [start, setStart] = useState(null);
   if (stage !== 'loading' && start?.viewerKey !== viewerKey) {
-    setStart({
-      viewerKey,
-      state: start ? { routes: routesAfterChange(stage, awaited) } : undefined,
-    });
-    if (stage !== 'newcomer') setAwaited(null);
+    const routes = [{ name: 'Tabs' }, ...(uid && awaited ? [awaited] : [])];
+    setStart({ viewerKey, state: start ? { routes } : undefined });
+    setAwaited(null);
   }
 
   const noteAwaited = ({ route: { name, params } }) => ({
     focus() {
-      if (stage !== 'visitor') return;
+      if (stage === 'player') return;
       if (name in PLAYER_ROUTES) setAwaited({ name, params });
       if (name === 'Tabs') setAwaited(null);
     },

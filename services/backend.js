@@ -17,12 +17,18 @@ import { DEADLINE_MS, withDeadline } from './deadline.js';
 import { toPlain } from './documents.js';
 import { AppError, isUnanswered, toAppError } from './errors.js';
 
+// From a write, this code means that another write came first. From a read, it means a missing index.
+function throwAsContention(error) {
+  throw error.code === 'failed-precondition' ? new AppError('busy', {}, error) : error;
+}
+
 /**
  * Every request to Firebase goes through here, so each one has a deadline, fails with an AppError
  * and is never answered from the SDK's cache or left in its queue.
  */
 export function createBackend({ auth, db, functions }) {
   const status = createStore(() => ({ reachable: true, refusals: 0 }));
+  let readsUnderWay = 0;
 
   async function request(promise, ms) {
     try {
@@ -40,12 +46,14 @@ export function createBackend({ auth, db, functions }) {
   }
 
   async function streamed(promise, ms) {
+    readsUnderWay += 1;
     try {
-      return await request(promise, ms);
+      return await request(promise, ms).finally(() => (readsUnderWay -= 1));
     } catch (error) {
       // Reads share a stream that backs off for up to a minute once it breaks. Restarting it lets
-      // the next read go out as soon as the signal is back.
-      if (isUnanswered(error)) await Promise.all([disableNetwork(db), enableNetwork(db)]);
+      // the next read go out as soon as the signal is back, but would fail any still under way.
+      if (isUnanswered(error) && readsUnderWay === 0)
+        await Promise.all([disableNetwork(db), enableNetwork(db)]);
       throw error;
     }
   }
@@ -59,7 +67,7 @@ export function createBackend({ auth, db, functions }) {
       if (performance.now() - startedAt >= DEADLINE_MS) throw new AppError('timeout');
       return result;
     }
-    return request(runTransaction(db, attempt, { maxAttempts: 1 }));
+    return request(runTransaction(db, attempt, { maxAttempts: 1 }).catch(throwAsContention));
   }
 
   return {

@@ -29,19 +29,3 @@ export function unpack([shrunk, ...shapes]) {
   }
   return grow(shrunk);
 }
-
-function checksum(text) {
-  let sum = 0;
-  for (let at = 0; at < text.length; at++) sum = (sum * 31 + text.charCodeAt(at)) | 0;
-  return sum;
-}
-
-/** A checksum vouches for every row of any list, at a fraction of the cost of a schema. */
-export const seal = (text) => `${checksum(text)}:${text}`;
-
-/** Throws unless `sealed` is just as `seal` left it. */
-export function unseal(sealed) {
-  const text = sealed.slice(sealed.indexOf(':') + 1);
-  if (!sealed.startsWith(`${checksum(text)}:`)) throw new Error('A cached list is damaged');
-  return text;
-}

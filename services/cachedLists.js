@@ -2,7 +2,7 @@ import { HOUR_MS } from '@sabacho/functions/models/time.js';
 
 const KB = 1000;
 
-// An account is on one phone at a time, so what only its player writes seldom needs reading again.
+// What only the player writes seldom changes elsewhere, so reading it at each start is enough.
 const WRITTEN_HERE = { staleTime: 12 * HOUR_MS };
 
 /**

@@ -11,6 +11,7 @@ export class AppError extends Error {
   }
 }
 
+// Any other code, such as a missing index or role, counts as unexpected and is reported.
 const FIREBASE_CODES = {
   unavailable: 'offline',
   'deadline-exceeded': 'timeout',
@@ -19,7 +20,6 @@ const FIREBASE_CODES = {
   'not-found': 'gone',
   aborted: 'busy',
   'already-exists': 'busy',
-  'failed-precondition': 'busy',
   'resource-exhausted': 'busy',
   'auth/network-request-failed': 'offline',
   'auth/user-token-expired': 'refused',
@@ -30,7 +30,6 @@ const FIREBASE_CODES = {
   'functions/deadline-exceeded': 'timeout',
   'functions/resource-exhausted': 'busy',
   'functions/unauthenticated': 'refused',
-  'functions/permission-denied': 'refused',
 };
 
 export function toAppError(error) {

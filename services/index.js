@@ -2,7 +2,7 @@ import { createAccount } from './account.js';
 import { createAccountStorage } from './accountStorage.js';
 import { createCatalogue } from './catalogue.js';
 import { createConnections } from './community/connections.js';
-import { createOperatorMail } from './community/operatorMail.js';
+import { createOperatorInbox } from './community/operatorInbox.js';
 import { createDeviceKey } from './deviceKey.js';
 import { createListCache } from './listCache.js';
 import { createFeed } from './news/feed.js';
@@ -40,7 +40,7 @@ const FACTORIES = {
   profiles: createProfiles,
   equipment: createEquipment,
   connections: createConnections,
-  operatorMail: createOperatorMail,
+  operatorInbox: createOperatorInbox,
 };
 
 /**

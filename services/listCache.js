@@ -1,5 +1,5 @@
 import { CACHED_LISTS } from './cachedLists.js';
-import { pack, seal, unpack, unseal } from './cacheText.js';
+import { pack, unpack } from './cacheText.js';
 
 // Raise this when the shape of a cached list changes: lists of another version are fetched anew.
 const VERSION_MARK = 'v1:';
@@ -39,7 +39,7 @@ export function createListCache({ queryClient, storage, crashReporter }) {
       room -= byteLength(entry) + 1;
       entries.push(entry);
     }
-    return VERSION_MARK + seal(`[${entries.join()}]`);
+    return `${VERSION_MARK}[${entries.join()}]`;
   }
 
   async function save(name) {
@@ -60,7 +60,7 @@ export function createListCache({ queryClient, storage, crashReporter }) {
   async function restoreList(name) {
     const stored = await storage.getItem(storageKey(name));
     if (!stored?.startsWith(VERSION_MARK)) return;
-    const entries = JSON.parse(unseal(stored.slice(VERSION_MARK.length)));
+    const entries = JSON.parse(stored.slice(VERSION_MARK.length));
     for (const [queryKey, data] of entries.map(unpack)) {
       queryClient.setQueryData(queryKey, data, { updatedAt: 0 });
     }

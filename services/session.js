@@ -61,7 +61,9 @@ export function createSession({
     // The key of a half-deleted account stays, since signing in with it finishes the deletion.
     if (notice === 'account-deleted')
       await forgetDeleted(uid, { notice, keepsKey: status === 'deleting' });
-    else if (notice || !backend.auth.currentUser) await end(notice ?? 'signed-out');
+    else if (notice) await end(notice);
+    // Firebase drops its stored user after any server error at start, even a passing one.
+    else if (!backend.auth.currentUser) await (key ? enter('issueToken') : end('signed-out'));
   }
 
   function checkStanding() {

@@ -29,8 +29,7 @@ function project(region, { width, height }, { zoom, x, y }) {
     .translate([width / 2 + x * zoom, height / 2 + y * zoom]);
 }
 
-/** The map in a browser: Japan's outline from Natural Earth, with pins, dragging and zoom. */
-export function DrawnMap({ pins, region, onPressPin }) {
+function RegionMap({ pins, region, onPressPin }) {
   const colors = useColors();
   const sea = SEA[useScheme()];
   const [size, setSize] = useState(null);
@@ -94,6 +93,9 @@ export function DrawnMap({ pins, region, onPressPin }) {
     </View>
   );
 }
+
+/** The map in a browser: Japan's outline from Natural Earth, with pins, dragging and zoom. */
+export const DrawnMap = (props) => <RegionMap key={JSON.stringify(props.region)} {...props} />;
 
 const styles = StyleSheet.create({
   zoom: { position: 'absolute', right: SPACE.md, bottom: SPACE.md },

@@ -10,3 +10,7 @@ export const teammateId = (from, to) => `teammate_${from}_${to}`;
 export const comradeId = (one, other) => `comrade_${[one, other].sort().join('_')}`;
 
 export const mayAskAgainAt = (declined) => declined.respondedAt + DECLINE_WAIT_MS;
+
+/** A profile's count once the viewer's Like goes from `wasLiked` to `liked`. */
+export const likeCountAfter = ({ likeCount = 0 }, wasLiked, liked) =>
+  Math.max(likeCount - Number(wasLiked), 0) + Number(liked);

@@ -11,7 +11,7 @@ export const LEGAL_PAGE_ICONS = {
 
 export function LegalScreen({ route }) {
   const { t } = useWording();
-  const page = route.params.page in LEGAL_PAGE_ICONS ? route.params.page : 'terms';
+  const page = Object.hasOwn(LEGAL_PAGE_ICONS, route.params.page) ? route.params.page : 'terms';
   return (
     <Screen title={t(`legal.${page}.title`)}>
       <ScreenBody>

@@ -1,5 +1,4 @@
 import { NOTES_MAX, REPORT_REASONS, reportSchema } from '@sabacho/functions/models/inquiry.js';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Card, RowCard, Section } from '../../components/Card.js';
 import { FormScreen } from '../../components/FormScreen.js';
@@ -8,16 +7,16 @@ import { Row } from '../../components/Row.js';
 import { FieldError, TextField } from '../../components/TextField.js';
 import { useWording } from '../../contexts/LanguageContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useScreenForm } from '../../hooks/forms.js';
+import { useNewId, useScreenForm } from '../../hooks/forms.js';
 
 export function ReportScreen({ route }) {
   const { t } = useWording();
-  const { operatorMail, backend } = useServices();
-  const [id] = useState(backend.newId);
+  const { operatorInbox } = useServices();
+  const id = useNewId();
   const form = useScreenForm({
     schema: reportSchema,
     defaultValues: { reportedProfileId: route.params.profileId, reason: '', notes: '' },
-    save: (report) => operatorMail.sendReport(id, report),
+    save: (report) => operatorInbox.sendReport(id, report),
     savedMessage: t('report.sent'),
   });
   const { field, fieldState } = useController({ control: form.control, name: 'reason' });

@@ -22,13 +22,11 @@ export function FieldMap({ fields }) {
     );
 
   const open = ({ id }) => navigation.navigate('Field', { fieldId: id });
-  const region = regionAround(pins);
   return (
     <>
       <PinMap
-        key={JSON.stringify(region)}
         pins={pins}
-        region={region}
+        region={regionAround(pins)}
         onPressPin={(pin) => (pin.fields.length > 1 ? setSharedPin(pin) : open(pin.fields[0]))}
       />
       {sharedPin && (

@@ -3,7 +3,6 @@ import {
   inquirySchema,
   NOTES_MAX,
 } from '@sabacho/functions/models/inquiry.js';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Card, RowCard } from '../../components/Card.js';
@@ -15,7 +14,7 @@ import { TextField } from '../../components/TextField.js';
 import { useWording } from '../../contexts/LanguageContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useCatalogueById } from '../../hooks/catalogue.js';
-import { useScreenForm } from '../../hooks/forms.js';
+import { useNewId, useScreenForm } from '../../hooks/forms.js';
 import { PrefectureChip } from './PrefectureChip.js';
 
 const schema = inquirySchema.extend({
@@ -40,9 +39,9 @@ function PrefectureField({ form }) {
 /** Asks for a missing field, or with a `fieldId` corrects the position of a listed one. */
 export function InquiryScreen({ route }) {
   const { t } = useWording();
-  const { operatorMail, location, backend } = useServices();
+  const { operatorInbox, location } = useServices();
   const field = useCatalogueById('fields').get(route.params?.fieldId);
-  const [id] = useState(backend.newId);
+  const id = useNewId();
 
   const form = useScreenForm({
     schema,
@@ -54,7 +53,7 @@ export function InquiryScreen({ route }) {
       sendsPosition: false,
     },
     save: async ({ sendsPosition, ...inquiry }) =>
-      operatorMail.sendInquiry(id, {
+      operatorInbox.sendInquiry(id, {
         ...inquiry,
         ...(sendsPosition && (await location.current())),
       }),

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -17,9 +18,9 @@ import { useArticleSaving, useFeed, useSavedArticles, useSourceName } from '../.
 import { NONE } from '../../hooks/queries.js';
 import { SPACE } from '../../theme/index.js';
 
-const LOADING = { progress: 0, canGoBack: false, hasFailed: false };
+const LOADING = { progress: 0, canGoBack: false, failedUrl: null };
 
-function PageError({ article, onRetry }) {
+function PageError({ article, url, onRetry }) {
   const { t } = useWording();
   const openInBrowser = useOpenInBrowser();
   return (
@@ -33,7 +34,7 @@ function PageError({ article, onRetry }) {
       <Button
         kind="link"
         label={t('article.trySystemBrowser')}
-        onPress={() => openInBrowser(article.url)}
+        onPress={() => openInBrowser(url)}
       />
     </ScreenBody>
   );
@@ -48,7 +49,18 @@ function Browser({ article }) {
   const page = useRef(null);
   const [state, setState] = useState(LOADING);
   const update = useCallback((change) => setState((before) => ({ ...before, ...change })), []);
-  const canGoBack = state.canGoBack && !state.hasFailed;
+  const canGoBack = state.canGoBack && !state.failedUrl;
+
+  // Android's Back goes through the page's own history first.
+  useFocusEffect(
+    useCallback(() => {
+      if (!canGoBack || Platform.OS !== 'android') return undefined;
+      return BackHandler.addEventListener('hardwareBackPress', () => {
+        page.current.goBack();
+        return true;
+      }).remove;
+    }, [canGoBack]),
+  );
 
   const footer = (
     <Stack row style={styles.toolbar}>
@@ -81,8 +93,8 @@ function Browser({ article }) {
 
   return (
     <Screen title={article.title} subtitle={subtitle} banner={null} footer={footer}>
-      {state.hasFailed ? (
-        <PageError article={article} onRetry={() => setState(LOADING)} />
+      {state.failedUrl ? (
+        <PageError article={article} url={state.failedUrl} onRetry={() => setState(LOADING)} />
       ) : (
         <>
           <WebPage
@@ -91,7 +103,7 @@ function Browser({ article }) {
             title={article.title}
             onProgress={(progress) => update({ progress })}
             onNavigate={update}
-            onError={() => update({ hasFailed: true })}
+            onError={(url) => update({ failedUrl: canGoBack && url ? url : article.url })}
           />
           {state.progress < 1 && (
             <View style={styles.progress}>

@@ -19,6 +19,7 @@ export function AbilityField({ form }) {
 
   function renderAbility(ability) {
     const name = t(`abilities.${ability}.name`);
+    const meaningOf = (level) => t(`abilities.${ability}.levels.${level - 1}`);
     return (
       <Stack key={ability} gap="xs">
         <Text variant="label">{name}</Text>
@@ -28,15 +29,14 @@ export function AbilityField({ form }) {
               key={level}
               text={level}
               label={`${name} ${level}`}
+              accessibilityHint={meaningOf(level)}
               selected={levels[ability] === level}
               onPress={() => rate(ability, level)}
             />
           ))}
         </KeyRow>
-        <Text variant="small" tone="muted" aria-live="polite">
-          {levels[ability]
-            ? t(`abilities.${ability}.levels.${levels[ability] - 1}`)
-            : t('profile.unrated')}
+        <Text variant="small" tone="muted">
+          {levels[ability] ? meaningOf(levels[ability]) : t('profile.unrated')}
         </Text>
       </Stack>
     );

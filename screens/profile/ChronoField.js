@@ -39,7 +39,7 @@ export function ChronoField({ form }) {
           </Stack>
         </Stack>
         {chrono && (
-          <Text variant="figure" aria-live="polite">
+          <Text variant="figure">
             {t('units.joules', { value: twoPlaces(muzzleEnergy(chrono)) })}
           </Text>
         )}

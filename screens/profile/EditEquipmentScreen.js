@@ -3,7 +3,6 @@ import {
   EQUIPMENT_NAME_MAX,
   EQUIPMENT_NOTE_MAX,
 } from '@sabacho/functions/models/equipment.js';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Card, RowCard } from '../../components/Card.js';
 import { CheckField } from '../../components/CheckField.js';
@@ -15,7 +14,7 @@ import { TextField } from '../../components/TextField.js';
 import { useWording } from '../../contexts/LanguageContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useCatalogueById } from '../../hooks/catalogue.js';
-import { useScreenForm } from '../../hooks/forms.js';
+import { useNewId, useScreenForm } from '../../hooks/forms.js';
 import { useOwnEquipment } from '../../hooks/profile.js';
 import { useGunRecords } from '../../hooks/records.js';
 import { activeGuns } from '../../utils/equipment.js';
@@ -25,8 +24,9 @@ import { catalogueEntry, equipmentFormSchema, toFormValues } from './equipmentFo
 
 function EquipmentForm({ entry, title }) {
   const { t } = useWording();
-  const { equipment, backend } = useServices();
-  const [id] = useState(entry.id ?? backend.newId);
+  const { equipment } = useServices();
+  const newId = useNewId();
+  const id = entry.id ?? newId;
   const form = useScreenForm({
     schema: equipmentFormSchema,
     defaultValues: toFormValues(entry),

@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { memo, useRef } from 'react';
+import { memo, useState } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Row.js';
@@ -13,6 +13,9 @@ import { useSendingState } from '../../hooks/records.js';
 import { themedStyles } from '../../theme/index.js';
 import { dotted, score } from '../../utils/format.js';
 import { ResultTile } from './ResultTile.js';
+
+// A closed row leaves a drag to the right alone, since on iOS that goes back a screen.
+const OUT_OF_REACH = 10_000;
 
 function UnsentTag() {
   const { t } = useWording();
@@ -28,7 +31,7 @@ export const GameRow = memo(function GameRow({ row, onEdit, onDelete }) {
   const { t } = useWording();
   const styles = useStyles();
   const gunName = useGunName();
-  const isDragged = useRef(false);
+  const [isSwiped, setSwiped] = useState(false);
   const { result, kills, deaths, mode, equipmentId, tookFlag } = row.game;
 
   function renderActions(_progress, _offset, swipeable) {
@@ -73,9 +76,10 @@ export const GameRow = memo(function GameRow({ row, onEdit, onDelete }) {
     <Swipeable
       renderRightActions={renderActions}
       overshootRight={false}
+      dragOffsetFromLeftEdge={isSwiped ? undefined : OUT_OF_REACH}
       childrenContainerStyle={styles.front}
-      onSwipeableOpenStartDrag={() => (isDragged.current = true)}
-      onSwipeableClose={() => (isDragged.current = false)}
+      onSwipeableOpenStartDrag={() => setSwiped(true)}
+      onSwipeableClose={() => setSwiped(false)}
     >
       <Row
         start={<ResultTile result={result} />}
@@ -87,7 +91,7 @@ export const GameRow = memo(function GameRow({ row, onEdit, onDelete }) {
         )}
         end={end}
         chevron={false}
-        onPress={() => isDragged.current || onEdit(row)}
+        onPress={() => isSwiped || onEdit(row)}
       >
         {row.state === 'missed' && (
           <Stack row>

@@ -16,6 +16,7 @@ import { useServices } from '../../contexts/ServicesContext.js';
 import { useViewer } from '../../contexts/ViewerContext.js';
 import { useAccount } from '../../hooks/account.js';
 import { useRequestCount } from '../../hooks/connections.js';
+import { useOwnProfile } from '../../hooks/profile.js';
 import { NONE } from '../../hooks/queries.js';
 import { useHistory } from '../../hooks/records.js';
 import { dotted } from '../../utils/format.js';
@@ -25,8 +26,6 @@ import { ProfileSummary } from '../profile/ProfileSummary.js';
 import { HistoryRow } from './HistoryRow.js';
 import { MonthlyChart } from './MonthlyChart.js';
 import { SendingBanner } from './SendingBanner.js';
-
-const REFRESHED = ['history', 'profile', 'connections'];
 
 function Overview({ checkIns }) {
   const { t } = useWording();
@@ -85,9 +84,10 @@ function Overview({ checkIns }) {
 
 function OwnPage({ header }) {
   const { t, format } = useWording();
-  const { queryClient } = useServices();
+  const { connections } = useServices();
   const navigation = useNavigation();
   const history = useHistory();
+  const profile = useOwnProfile();
   const requests = useRequestCount();
   const checkIns = history.data;
 
@@ -98,7 +98,7 @@ function OwnPage({ header }) {
       ),
     [checkIns, format],
   );
-  const connections = {
+  const openConnections = {
     icon: 'account-multiple-outline',
     label: dotted(
       t('connections.title'),
@@ -109,7 +109,7 @@ function OwnPage({ header }) {
   };
 
   return (
-    <Screen {...header} actions={[connections, ...header.actions]} banner={<SendingBanner />}>
+    <Screen {...header} actions={[openConnections, ...header.actions]} banner={<SendingBanner />}>
       <CardList
         header={<Overview checkIns={checkIns} />}
         sections={sections}
@@ -125,12 +125,7 @@ function OwnPage({ header }) {
             <QueryState query={history} />
           )
         }
-        onRefresh={() =>
-          queryClient.refetchQueries({
-            type: 'active',
-            predicate: ({ queryKey }) => REFRESHED.includes(queryKey[0]),
-          })
-        }
+        onRefresh={() => Promise.all([history.refetch(), profile.refetch(), connections.refresh()])}
       />
     </Screen>
   );

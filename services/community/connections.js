@@ -1,4 +1,9 @@
-import { comradeId, likeId, teammateId } from '@sabacho/functions/models/connection.js';
+import {
+  comradeId,
+  likeCountAfter,
+  likeId,
+  teammateId,
+} from '@sabacho/functions/models/connection.js';
 import { sortBy } from 'es-toolkit';
 import { where } from 'firebase/firestore';
 import { amendQuery } from '../amendQuery.js';
@@ -117,7 +122,7 @@ export function createConnections({ backend, session, queryClient, profiles }) {
       const counted = (player) =>
         player && {
           ...player,
-          likeCount: (player.likeCount ?? 0) + Number(liked) - Number(wasLiked),
+          likeCount: likeCountAfter(player, wasLiked, liked),
         };
       amendRelation(uid, profileId, { liked });
       amendQuery(queryClient, profiles.playerQuery(profileId), counted);

@@ -1,7 +1,12 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { WebPage } from './WebPage.js';
 
-beforeEach(() => void render(<WebPage url="http://news.example/1" />));
+const injectJavaScript = jest.fn();
+
+beforeEach(() => {
+  injectJavaScript.mockClear();
+  render(<WebPage url="http://news.example/1" />, { createNodeMock: () => ({ injectJavaScript }) });
+});
 
 test('an http article is tried over https', () => {
   expect(screen.root.props.source).toEqual({ uri: 'https://news.example/1' });
@@ -16,5 +21,5 @@ test.each([
 ])('a link to %s opens: %s, in this window or a new one', (url, opens) => {
   expect(screen.root.props.onShouldStartLoadWithRequest({ url })).toBe(opens);
   fireEvent(screen.root, 'openWindow', { nativeEvent: { targetUrl: url } });
-  expect(screen.root.props.source.uri === url).toBe(opens);
+  expect(injectJavaScript.mock.calls).toEqual(opens ? [[`location.assign("${url}");`]] : []);
 });

@@ -1,11 +1,11 @@
+import * as Haptics from 'expo-haptics';
+import * as Linking from 'expo-linking';
+import * as SplashScreen from 'expo-splash-screen';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
-import * as Haptics from 'expo-haptics';
-import * as Linking from 'expo-linking';
 import { useLocales } from 'expo-localization';
-import * as SplashScreen from 'expo-splash-screen';
 import { watchLifecycle } from './lifecycle.js';
 import { photos } from './photos.js';
 
@@ -24,7 +24,14 @@ export const commonDevice = {
   useLocales,
   watchLifecycle,
   photos,
-  links: { to: (path) => Linking.createURL(path), openInBrowser: (url) => Linking.openURL(url) },
+  links: {
+    to: (path) => Linking.createURL(path),
+    openInBrowser: (url) => Linking.openURL(url),
+    onArrival(listener) {
+      const subscription = Linking.addEventListener('url', listener);
+      return () => subscription.remove();
+    },
+  },
   haptics: {
     tick: () => quietly(Haptics.selectionAsync()),
     success: () => quietly(Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)),

@@ -20,7 +20,8 @@ test('acceptance 12: after deleting the account, signing in starts Onboarding wi
   );
 
   await phone.tap('My Page', 'tab');
-  await phone.signUp('Afresh');
+  await phone.tap('Sign in');
+  await phone.onboard('Afresh');
   await phone.tap('My Page', 'tab');
   await phone.sees('No check-ins yet');
 });

@@ -54,7 +54,8 @@ test('a full profile built by one player is read by a newcomer through the card�
 
   const reader = await newPhone();
   await reader.open(link);
-  await reader.signUp('Reader');
+  await reader.tap('Sign in');
+  await reader.onboard('Reader');
   for (const text of [
     '𠮷田🎯',
     'Chiba, Tokyo · Sniper',

@@ -31,6 +31,16 @@ test('acceptance 1: a new player needs a region, and then reaches News', async (
   });
 });
 
+test('a link opened during Onboarding is followed once it is done', async ({ phone }) => {
+  const friend = await newPlayer();
+  await phone.open('/sign-in');
+  await phone.tap('Sign in');
+  await phone.sees('Welcome');
+  await phone.open(`/players/${friend.uid}`);
+  await phone.onboard('Wren');
+  await phone.sees(friend.displayName);
+});
+
 test('an action that needs an account opens Sign-in for a visitor', async ({ phone }) => {
   await phone.open(`/fields/${(await starterField()).id}`);
   await phone.tap('Check in');

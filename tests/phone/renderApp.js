@@ -33,7 +33,7 @@ export async function renderApp({ uid, path, cached }) {
     ...phoneDevice,
     ...memoryDevice(),
     backend: offlineBackend(uid),
-    links: { to: (target) => `sabacho://${target}` },
+    links: { ...commonDevice.links, to: (target) => `sabacho://${target}` },
     crashReporter,
     push,
   });

@@ -51,9 +51,9 @@ test('format version 1 opens: the device key, drafts and documents', async () =>
   await phone.profiles.update(profile);
   await phone.equipment.save(gun);
   await phone.savedArticles.save(article);
-  const { operatorMail, backend } = phone;
-  await operatorMail.sendInquiry('v1-inquiry', await backend.read('inquiries/v1-inquiry'));
-  await operatorMail.sendReport('v1-report', await backend.read('reports/v1-report'));
+  const { operatorInbox, backend } = phone;
+  await operatorInbox.sendInquiry('v1-inquiry', await backend.read('inquiries/v1-inquiry'));
+  await operatorInbox.sendReport('v1-report', await backend.read('reports/v1-report'));
 
   expect(await read(phone.connections.query(uid))).toMatchObject({
     comrades: ['v1friend'],

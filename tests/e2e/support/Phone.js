@@ -83,8 +83,7 @@ export class Phone {
     if (path) await this.open(path);
   }
 
-  async signUp(name) {
-    await this.tap('Sign in');
+  async onboard(name) {
     await this.fill('Display name', name);
     await this.tap('Tokyo', 'checkbox');
     await this.tap('Save');
