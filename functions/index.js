@@ -32,6 +32,7 @@ export const checkIn = callable(records.checkIn);
 export const onGameWrite = trigger('gameRecords/{id}', updateDayTotals);
 
 export const requestComrade = callable(comrades.requestComrade);
+export const cancelComradeRequest = callable(comrades.cancelComradeRequest);
 export const answerComrade = callable(comrades.answerComrade);
 export const removeComrade = callable(comrades.removeComrade);
 export const onLikeWrite = trigger('likes/{id}', updateLikeCount);

@@ -1,18 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
 import { likeCountAfter } from '@sabacho/functions/models/connection.js';
+import { SECOND_MS } from '@sabacho/functions/models/time.js';
 import { useEffect, useState } from 'react';
 import { useServices } from '../contexts/ServicesContext.js';
 import { useViewer } from '../contexts/ViewerContext.js';
 import { showToast, useAction } from './feedback.js';
 import { useOwnQuery } from './queries.js';
 
-export const useConnections = (options) => useOwnQuery(useServices().connections.query, options);
+const POLL_EVERY_MS = 10 * SECOND_MS;
 
-export const useRequestCount = () =>
-  useOwnQuery(useServices().connections.requestCountQuery).data ?? 0;
+/** There is no push, and two players who swap cards are watching for each other's answer. */
+export const useAnswerPolling = () => useIsFocused() && POLL_EVERY_MS;
+
+export const useConnections = () => useOwnQuery(useServices().connections.query);
+
+export const useRequestCount = (options) =>
+  useOwnQuery(useServices().connections.requestCountQuery, options).data ?? 0;
 
 export function useRelation(profileId) {
   const { connections } = useServices();
-  return useOwnQuery((uid) => connections.relationQuery(uid, profileId), { staleTime: 0 });
+  const polling = useAnswerPolling();
+  return useOwnQuery((uid) => connections.relationQuery(uid, profileId), {
+    staleTime: 0,
+    refetchInterval: ({ state }) => state.data?.comrade?.status === 'pending' && polling,
+  });
 }
 
 /** A Like that answers at once, and goes back to what the server holds if it fails. */

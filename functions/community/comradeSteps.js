@@ -66,3 +66,7 @@ export function sever(connection, { now }) {
 /** An incoming request stays: it may be newer than the removal that is being repeated. */
 export const remove = (connection, pair) =>
   isPendingFor(connection, pair.uid) ? connection : sever(connection, pair);
+
+/** A request that has been accepted meanwhile stands: its sender did not ask to end a comradeship. */
+export const cancel = (connection, pair) =>
+  connection?.status === 'accepted' ? connection : remove(connection, pair);

@@ -5,7 +5,7 @@ import { comradeId } from '../models/connection.js';
 import { documentId } from '../models/values.js';
 import { toPlain } from '../runtime/documents.js';
 import { refusal } from '../runtime/refusal.js';
-import { accept, decline, remove, request } from './comradeSteps.js';
+import { accept, cancel, decline, remove, request } from './comradeSteps.js';
 
 const TIMES = ['createdAt', 'respondedAt', 'recipientDeclinedAt'];
 
@@ -52,20 +52,18 @@ function takeStep(step, context, otherUid) {
   });
 }
 
-export const requestComrade = {
+const callableFor = (step) => ({
   input: { profileId: documentId },
   admit: activePlayer,
-  run: (context, { profileId }) => takeStep(request, context, profileId),
-};
+  run: (context, { profileId }) => takeStep(step, context, profileId),
+});
+
+export const requestComrade = callableFor(request);
+export const cancelComradeRequest = callableFor(cancel);
+export const removeComrade = callableFor(remove);
 
 export const answerComrade = {
   input: { profileId: documentId, accept: z.boolean() },
   admit: activePlayer,
   run: (context, answer) => takeStep(answer.accept ? accept : decline, context, answer.profileId),
-};
-
-export const removeComrade = {
-  input: { profileId: documentId },
-  admit: activePlayer,
-  run: (context, { profileId }) => takeStep(remove, context, profileId),
 };

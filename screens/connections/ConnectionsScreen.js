@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen.js';
 import { SearchBox } from '../../components/SearchBox.js';
 import { useWording } from '../../contexts/LanguageContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useRequestCount } from '../../hooks/connections.js';
+import { useAnswerPolling, useRequestCount } from '../../hooks/connections.js';
 import { ConnectionList } from './ConnectionList.js';
 import { PlayerSearchResults } from './PlayerSearchResults.js';
 
@@ -38,7 +38,7 @@ function useGroups() {
       {
         list: 'outgoing',
         title: t('connections.outgoing'),
-        actions: [link('common.cancel', connections.removeComrade)],
+        actions: [link('common.cancel', connections.cancelRequest)],
       },
     ],
     teammates: [
@@ -54,13 +54,13 @@ export function ConnectionsScreen() {
   const { t } = useWording();
   const { connections } = useServices();
   const groups = useGroups();
-  const requests = useRequestCount();
+  const requests = useRequestCount({ refetchInterval: useAnswerPolling() });
   const [tab, setTab] = useState(requests > 0 ? 'requests' : 'comrades');
   const [typed, setTyped] = useState('');
   const prefix = fold(typed.slice(0, DISPLAY_NAME_MAX * 2));
 
   // Other players change these lists, and there is no push to say so.
-  useEffect(() => void connections.refresh(), [connections]);
+  useEffect(() => void connections.refresh(), [connections, requests]);
 
   const toolbar = (
     <>

@@ -2,6 +2,7 @@ import { mayAskAgainAt } from '@sabacho/functions/models/connection.js';
 import { Button } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
 import { Notice } from '../../components/Notice.js';
+import { Spinner } from '../../components/Spinner.js';
 import { Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { useWording } from '../../contexts/LanguageContext.js';
@@ -44,7 +45,7 @@ export function RelationButtons({ profile: { id }, relation, changing }) {
   const comradeButton = {
     none: button('request', () => connections.requestComrade(id)),
     waiting: button('request'),
-    outgoing: button('cancelRequest', () => connections.removeComrade(id), secondary),
+    outgoing: button('cancelRequest', () => connections.cancelRequest(id), secondary),
     incoming: button('accept', () => connections.answerComrade(id, true)),
     comrades: (
       <Stack row centred fill gap="xs">
@@ -81,6 +82,7 @@ export function RelationButtons({ profile: { id }, relation, changing }) {
           })}
         />
       )}
+      {changing.isPending && <Spinner />}
       <Stack row gap="sm">
         {button(
           relation.teammate ? 'removeTeammate' : 'addTeammate',

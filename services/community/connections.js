@@ -107,6 +107,7 @@ export function createConnections({ backend, session, queryClient, profiles }) {
     refresh,
 
     requestComrade: (profileId) => askServer('requestComrade', profileId),
+    cancelRequest: (profileId) => askServer('cancelComradeRequest', profileId),
     answerComrade: (profileId, accept) => askServer('answerComrade', profileId, { accept }),
     removeComrade: (profileId) => askServer('removeComrade', profileId),
 

@@ -15,6 +15,7 @@ const FOR_ACTIVE_PLAYERS = {
   checkIn: { fieldId: 'field', lat: 35, lng: 139 },
   requestComrade: { profileId: 'player' },
   answerComrade: { profileId: 'player', accept: true },
+  cancelComradeRequest: { profileId: 'player' },
   removeComrade: { profileId: 'player' },
 };
 

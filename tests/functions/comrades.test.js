@@ -19,6 +19,7 @@ function facing(phone, { uid: profileId }) {
     ...phone,
     ask: () => call('requestComrade'),
     answer: (accept) => call('answerComrade', { accept }),
+    cancel: () => call('cancelComradeRequest'),
     remove: () => call('removeComrade'),
     readConnection: () => phone.read(`connections/${comradeId(phone.uid, profileId)}`),
     block: () => block.set({ blockedProfileId: profileId }),
@@ -30,6 +31,15 @@ async function newPair() {
   const [one, other] = await Promise.all([connectPlayer(), connectPlayer()]);
   return { aki: facing(one, other), ren: facing(other, one) };
 }
+
+test('cancelling withdraws a pending request, but not one that was accepted meanwhile', async () => {
+  const { aki, ren } = await newPair();
+  await aki.ask();
+  expect(await aki.cancel()).toBeNull();
+  await aki.ask();
+  await ren.answer(true);
+  expect(await aki.cancel()).toMatchObject({ status: 'accepted' });
+});
 
 test('a request is accepted and later removed, and each step can be repeated', async () => {
   const { aki, ren } = await newPair();
