@@ -1,13 +1,12 @@
 import { MINUTE_MS } from '@sabacho/functions/models/time.js';
-import { once } from 'es-toolkit';
 import { mkdir } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { runNewsJob } from '../../functions/news/job.js';
 import { portsFrom } from '../ports.js';
-import { seedIfEmpty } from '../seed/database.js';
 import { seedCatalogue } from '../seed/catalogue.js';
+import { seedIfEmpty } from '../seed/database.js';
 import { openEmulatedAdmin } from './admin.js';
 import { startEmulators } from './emulators.js';
 import { LOOPBACK, ROOT } from './environment.js';
@@ -23,11 +22,16 @@ const OPTIONS = {
 };
 
 const stops = [];
+let isStopping = false;
 
-const shutDown = once(async (exitCode) => {
+async function shutDown(exitCode) {
+  if (isStopping) return;
+  isStopping = true;
+  // Cut short, the Firebase CLI leaves Java running, and seeding leaves half a database.
+  await starting;
   await Promise.allSettled(stops.map((stop) => stop()));
   process.exit(exitCode);
-});
+}
 
 function findLanAddress() {
   const found = Object.values(networkInterfaces())
@@ -40,6 +44,7 @@ function findLanAddress() {
 
 async function start() {
   const { values: options } = parseArgs({ options: OPTIONS });
+  if (!/^\d{4,5}$/.test(options.port)) throw new Error('--port takes a number, such as 7500.');
   const ports = portsFrom(options.port);
   const lanAddress = options.phone && findLanAddress();
   const host = lanAddress ? '0.0.0.0' : LOOPBACK;
@@ -49,6 +54,7 @@ async function start() {
   await mkdir(dataFolder, { recursive: true });
   console.log('Starting Sabacho. The first start takes about a minute.');
   stops.push((await startEmulators({ ports, host, dataFolder })).stop);
+  if (isStopping) return;
   const app = serveDevEntry({ port: ports.app, lanAddress });
   stops.push(app.stop);
 
@@ -62,17 +68,25 @@ async function start() {
       );
     await runNewsJob({ db });
   }
-  await Promise.all([app.ready, fillDatabase()]);
+  const filling = fillDatabase();
+  await Promise.all([app.ready.finally(() => filling), filling]);
   setInterval(() => runNewsJob({ db }).catch(console.error), NEWS_EVERY_MS);
 
   const address = lanAddress
     ? `exp://${lanAddress}:${ports.app} in Expo Go`
     : `http://localhost:${ports.app}`;
   console.log(`\nOpen ${address}\nCtrl-C saves the data and stops everything.`);
-  await app.ended;
+  app.ended.then(() => shutDown(1));
 }
 
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => shutDown(0));
+const starting = start().catch((error) => {
+  if (!isStopping) console.error(error.message);
+  shutDown(1);
+});
 
-await start().catch((error) => console.error(error.message));
-await shutDown(1);
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signal, () => {
+    if (!isStopping) console.log('Stopping. This takes a few seconds.');
+    shutDown(0);
+  });
+}
