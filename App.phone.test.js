@@ -66,7 +66,7 @@ const cached = [
   [['relation', 'me', id], { liked: false, teammate: false, blocked: false, comrade: null }],
 ];
 
-const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
+const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
 
 async function open(path, queries = cached) {
   const services = await renderApp({ uid: 'me', path, cached: queries });
@@ -97,6 +97,8 @@ test('three taps store a game, with a buzz, and offline it is listed as unsent',
   const buzz = jest.spyOn(haptics, 'success');
   await userEvent.press(screen.getByRole('radio', { name: 'Kills 3' }));
   await userEvent.press(screen.getByRole('radio', { name: 'Deaths 1' }));
+  // With no layout every press lands on one spot, and would pass for a double tap.
+  await settle();
   await userEvent.press(screen.getByRole('button', { name: 'Win' }));
   await settle();
 

@@ -256,8 +256,10 @@ service cloud.firestore {
       allow list: if ownsStored();
       allow create: if isPlayer(request.resource.data.profileId)
         && request.resource.data.keys().hasOnly(
-          enteredKeys().concat(['profileId', 'checkInId', 'createdAt']))
+          enteredKeys().concat(['profileId', 'checkInId', 'createdAt', 'playedAt']))
         && request.resource.data.createdAt == request.time
+        // Only orders the day: a game that Undo brings back takes its old place.
+        && request.resource.data.get('playedAt', request.time) <= request.time
         && isGame(request.resource.data)
         && isId(request.resource.data.checkInId)
         && isOwnOpenCheckIn(request.resource.data.checkInId);

@@ -24,17 +24,14 @@ export function RowCard({ children, ...props }) {
   );
 }
 
-/** A heading, with an optional `aside` at its right, over the cards that it names. */
-export function Section({ title, aside, children }) {
+/** A heading over the cards that it names. */
+export function Section({ title, children }) {
   const styles = useStyles();
   return (
     <View>
-      <Stack row gap="sm">
-        <Text role="heading" aria-level={2} variant="label" tone="muted" style={styles.heading}>
-          {title}
-        </Text>
-        {aside}
-      </Stack>
+      <Text role="heading" aria-level={2} variant="label" tone="muted" style={styles.heading}>
+        {title}
+      </Text>
       {children}
     </View>
   );
@@ -43,5 +40,5 @@ export function Section({ title, aside, children }) {
 const useStyles = themedStyles((colors) => ({
   card: { borderRadius: RADIUS.md, backgroundColor: colors.card, overflow: 'hidden' },
   line: { height: 1, backgroundColor: colors.line },
-  heading: { flex: 1, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.xs + 2 },
+  heading: { paddingHorizontal: SPACE.xs, paddingVertical: SPACE.xs + 2 },
 }));

@@ -12,6 +12,7 @@ export function ConfirmSheet({ question, values, onAnswer }) {
       <Button fill kind="secondary" label={t('common.cancel')} onPress={decline} />
       <Button
         fill
+        deliberate
         kind="loss"
         label={t(`confirm.${question}.action`)}
         onPress={() => onAnswer(true)}

@@ -1,12 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { CountBadge } from './CountBadge.js';
 import { Icon } from './Icon.js';
+import { Spinner } from './Spinner.js';
 import { Touchable } from './Touchable.js';
 
-export function IconButton({ icon, tone, badge, ...props }) {
+export function IconButton({ icon, tone, badge, busy, ...props }) {
   return (
-    <Touchable style={styles.button} {...props}>
-      <Icon name={icon} tone={tone} />
+    <Touchable style={styles.button} disabled={busy} {...props}>
+      {busy ? <Spinner /> : <Icon name={icon} tone={tone} />}
       <CountBadge count={badge} style={styles.badge} />
     </Touchable>
   );

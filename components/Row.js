@@ -28,6 +28,7 @@ export function Tile({ icon, text, label, ground = 'well', tone = 'text' }) {
  */
 export function Row({
   title,
+  tag,
   subtitle,
   icon,
   start,
@@ -49,9 +50,12 @@ export function Row({
       >
         {icon ? <Tile icon={icon} tone={tone} /> : start}
         <Stack fill>
-          <Text variant="strong" tone={tone}>
-            {title}
-          </Text>
+          <Stack row wrap gap="sm">
+            <Text variant="strong" tone={tone} style={styles.title}>
+              {title}
+            </Text>
+            {tag}
+          </Stack>
           {Boolean(subtitle) && (
             <Text variant="caption" tone="muted">
               {subtitle}
@@ -92,6 +96,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md + 2,
     paddingVertical: SPACE.sm + 2,
   },
+  title: { maxWidth: '100%' },
   beforeControls: { paddingRight: 0 },
   fact: { paddingHorizontal: SPACE.md + 2, paddingVertical: SPACE.md },
   value: { flex: 1, textAlign: 'right' },

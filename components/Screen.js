@@ -36,10 +36,11 @@ export function Screen({ toolbar, banner = <OfflineBanner />, footer, children, 
 }
 
 /** Scrolling content with the standard margins. */
-export function ScreenBody({ children }) {
+export function ScreenBody({ ref, children }) {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.body}

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   tag: {
     maxWidth: '100%',
     paddingHorizontal: SPACE.sm,
-    paddingVertical: 3,
+    paddingVertical: 2,
     borderRadius: RADIUS.sm,
   },
   label: { flexShrink: 1 },

@@ -10,7 +10,6 @@ const TOAST_WITH_ACTION_MS = 8000;
 
 /** `action` is an optional `{ label, onPress }`. */
 export function showToast(message, action) {
-  AccessibilityInfo.announceForAccessibility(message);
   // On Android the toast would come up behind the keyboard.
   Keyboard.dismiss();
   Toast.show({

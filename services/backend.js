@@ -8,6 +8,8 @@ import {
   getDocFromServer,
   getDocsFromServer,
   query,
+  queryEqual,
+  refEqual,
   runTransaction,
   serverTimestamp,
 } from 'firebase/firestore';
@@ -16,6 +18,8 @@ import { createStore } from 'zustand/vanilla';
 import { DEADLINE_MS, withDeadline } from './deadline.js';
 import { toPlain } from './documents.js';
 import { AppError, isUnanswered, toAppError } from './errors.js';
+
+const isSameTarget = (one, other) => refEqual(one, other) || queryEqual(one, other);
 
 // From a write, this code means that another write came first. From a read, it means a missing index.
 function throwAsContention(error) {
@@ -28,7 +32,7 @@ function throwAsContention(error) {
  */
 export function createBackend({ auth, db, functions }) {
   const status = createStore(() => ({ reachable: true, refusals: 0 }));
-  let readsUnderWay = 0;
+  const readsUnderWay = new Set();
 
   async function request(promise, ms) {
     try {
@@ -45,14 +49,20 @@ export function createBackend({ auth, db, functions }) {
     }
   }
 
-  async function streamed(promise, ms) {
-    readsUnderWay += 1;
+  async function streamed(target, fetchFrom, ms) {
+    // The SDK gives a repeated read the answer of the one under way, which may predate a write.
+    const earlier = [...readsUnderWay].filter((read) => isSameTarget(read.target, target));
+    const fetched = Promise.allSettled(earlier.map(({ answer }) => answer)).then(() =>
+      fetchFrom(target),
+    );
+    const read = { target, answer: request(fetched, ms) };
+    readsUnderWay.add(read);
     try {
-      return await request(promise, ms).finally(() => (readsUnderWay -= 1));
+      return await read.answer.finally(() => readsUnderWay.delete(read));
     } catch (error) {
       // Reads share a stream that backs off for up to a minute once it breaks. Restarting it lets
       // the next read go out as soon as the signal is back, but would fail any still under way.
-      if (isUnanswered(error) && readsUnderWay === 0)
+      if (isUnanswered(error) && readsUnderWay.size === 0)
         await Promise.all([disableNetwork(db), enableNetwork(db)]);
       throw error;
     }
@@ -81,13 +91,13 @@ export function createBackend({ auth, db, functions }) {
 
     /** The document at `path`, or null. */
     async read(path) {
-      const snapshot = await streamed(getDocFromServer(doc(db, path)));
+      const snapshot = await streamed(doc(db, path), getDocFromServer);
       return snapshot.exists() ? toPlain(snapshot) : null;
     },
 
     async list(path, constraints = [], { ms } = {}) {
       const asked = query(collection(db, path), ...constraints);
-      return (await streamed(getDocsFromServer(asked), ms)).docs.map(toPlain);
+      return (await streamed(asked, getDocsFromServer, ms)).docs.map(toPlain);
     },
 
     write,

@@ -1,6 +1,6 @@
 import { distanceBetween, hasPosition, isWithinReach } from '@sabacho/functions/models/checkIn.js';
 import { prefectureName } from '@sabacho/functions/models/prefectures.js';
-import { fold, matchesTerms, searchTerms } from '@sabacho/functions/models/text.js';
+import { fold, matchesTerms, searchTerms, unpunctuated } from '@sabacho/functions/models/text.js';
 import { groupBy, partition, sortBy } from 'es-toolkit';
 import { compareText, perObject } from './lists.js';
 
@@ -17,8 +17,7 @@ const index = perObject((fields) =>
       return {
         field,
         sortKey: prefecture + foldedName,
-        // Without its spaces, so that "beforester" finds BE FORESTER.
-        text: `${foldedName}|${fold(`${nameKana}|${addressText}|${place}`)}`.replaceAll(' ', ''),
+        text: unpunctuated(`${foldedName}|${fold(`${nameKana}|${addressText}|${place}`)}`),
       };
     })
     .sort((one, other) => compareText(one.sortKey, other.sortKey)),
@@ -26,7 +25,7 @@ const index = perObject((fields) =>
 
 /** Matching fields by prefecture and then name, split into `[in the player's regions, the rest]`. */
 export function searchFields(fields, { query = '', prefecture, kind, regions = [] }) {
-  const terms = searchTerms(query);
+  const terms = searchTerms(query).map(unpunctuated);
   const matches = index(fields)
     .filter(
       ({ field, text }) =>

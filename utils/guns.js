@@ -1,8 +1,5 @@
-import { fold, matchesTerms, searchTerms } from '@sabacho/functions/models/text.js';
+import { fold, matchesTerms, searchTerms, unpunctuated } from '@sabacho/functions/models/text.js';
 import { compareText, perObject } from './lists.js';
-
-// Nobody remembers where a model name has its hyphen: "vsr10" has to find VSR-10.
-const unpunctuated = (text) => text.replace(/[-\s.・/]/g, '');
 
 // Joined by a space, which no term holds and which sorts M4 before M4A1.
 const searchText = (...names) => names.map((name = '') => unpunctuated(fold(name))).join(' ');

@@ -7,6 +7,9 @@ export function fold(text) {
   return plain.replace(/[ぁ-ゖ]+/g, (run) => toKatakana(run, { passRomaji: true }));
 }
 
+/** Nobody remembers where a name has its hyphen, space or long vowel: VSR-10, サバゲ(ー)パーク. */
+export const unpunctuated = (text) => text.replace(/[-\s.・ー/]/g, '');
+
 /** The folded words of a search box. */
 export const searchTerms = (query) => fold(query).split(' ').filter(Boolean);
 

@@ -23,6 +23,8 @@ export default {
     rules:
       'It works once and never expires. Anyone who has it can take the account, so show it to nobody.',
     exists: 'You have made a code. If you have lost it, make a new one.',
+    confirmSaved: 'I have saved it',
+    mayBeVoid: 'Your earlier code may have stopped working, so make a new one soon.',
     shownOnce: 'This code is shown only now. Keep it somewhere other than this phone.',
     make: 'Make a code',
     makeAnother: 'Make a new code',
@@ -40,6 +42,7 @@ export default {
     support: 'Support',
     signOut: 'Sign out',
     deleteAccount: 'Delete account',
+    deleting: 'Deleting. This can take a minute or two.',
     deleted: 'Your account has been deleted',
     version: 'Sabacho {{version}}',
   },

@@ -50,7 +50,8 @@ export default {
     notes: 'Notes (optional)',
     notesHint: 'An address or website helps us find it.',
     sendPosition: 'Send my current position',
-    sendPositionHint: 'Only the operator sees it, and uses it to place this field on the map.',
+    sendPositionHint:
+      'Only if you are at the field. The operator alone sees it, and uses it to place the field on the map.',
     sent: 'Thank you. Your inquiry has been sent.',
   },
   gunTypes: {

@@ -18,7 +18,7 @@ export default {
     moreFor: 'More for {{name}}',
     noMatchHint: 'Try fewer words, or clear the filters.',
     notSet: 'Not set',
-    offline: 'Offline. Showing saved data.',
+    offline: 'You are offline.',
     ok: 'OK',
     refresh: 'Refresh',
     remove: 'Remove',

@@ -38,6 +38,7 @@ export default {
     checkForm: 'Check the fields marked above.',
     required: 'This is required.',
     choiceRequired: 'Choose one.',
+    positionOrNote: 'Send your position, or say in the notes where the field is.',
     regionRequired: 'Choose at least one prefecture.',
     tooLong: 'Use {{max}} characters or fewer. An emoji counts as two or more.',
     tooMany: 'Choose {{max}} at most.',

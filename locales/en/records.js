@@ -51,6 +51,7 @@ export default {
     noneInReach: 'No listed field is within 1 km of you.',
     closest: 'Closest fields',
     openSettings: 'Open settings',
+    notListed: 'My field is not here',
     iAmHere: 'I am at this field',
   },
   log: {
@@ -69,13 +70,16 @@ export default {
     tookFlag: 'Took the flag',
     moreOf: '{{label}}: 5 or more',
     typeCount: 'Tap a number, or type 0 to {{max}}',
-    undoDelete: 'Undo delete',
+    added: 'Added: {{result}}, {{score}}',
+    deleted: 'Game {{number}} deleted',
+    missed: 'Not sent in time',
+    missedHint:
+      'Some games were not sent before the entry window closed. They stay on this phone, outside your totals, until you discard them.',
+    unsentHint: 'Unsent games are kept, and count once they are sent.',
     sending: 'Sending',
     unsent: 'Unsent',
     unsentCount: '{{unsent}} unsent',
     sendNow: 'Send now',
-    missedHint:
-      'This game was not sent before the entry window closed. It stays on this phone, outside your totals, until you discard it.',
     unreadable_one:
       '{{count}} unsent game was damaged in the phone’s storage. Please enter it again.',
     unreadable_other:

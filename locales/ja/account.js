@@ -23,6 +23,8 @@ export default {
     rules:
       'コードは1回限り有効で、期限はありません。コードを知っている人は誰でも引き継げるため、他人には見せないでください。',
     exists: 'コードは発行済みです。なくした場合は再発行してください。',
+    confirmSaved: '控えました',
+    mayBeVoid: '以前のコードは無効になった可能性があります。早めに再発行してください。',
     shownOnce: 'コードが表示されるのは今回だけです。この端末以外の場所に控えてください。',
     make: 'コードを発行',
     makeAnother: 'コードを再発行',
@@ -41,6 +43,7 @@ export default {
     support: 'サポート',
     signOut: 'ログアウト',
     deleteAccount: 'アカウントを削除',
+    deleting: '削除しています。1〜2分かかることがあります。',
     deleted: 'アカウントを削除しました',
     version: 'サバ帳 {{version}}',
   },

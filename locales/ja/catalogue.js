@@ -48,7 +48,8 @@ export default {
     notes: '備考（任意）',
     notesHint: '住所やウェブサイトがあると確認が早くなります。',
     sendPosition: '現在地を送る',
-    sendPositionHint: '現在地は運営だけが確認し、フィールドの位置登録に使います。',
+    sendPositionHint:
+      'フィールドにいるときだけ選んでください。現在地は運営だけが確認し、フィールドの位置登録に使います。',
     sent: '送信しました。ご協力ありがとうございます。',
   },
   gunTypes: {

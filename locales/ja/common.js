@@ -18,7 +18,7 @@ export default {
     moreFor: '{{name}}のメニュー',
     noMatchHint: 'キーワードを短くするか、絞り込みを解除してください。',
     notSet: '指定なし',
-    offline: 'オフライン：保存済みの内容を表示中',
+    offline: 'オフラインです',
     ok: 'OK',
     refresh: '更新',
     remove: '外す',

@@ -6,7 +6,7 @@ export default {
       action: '破棄',
     },
     deleteGame: {
-      title: 'ゲーム{{number}}を削除しますか？',
+      title: '第{{number}}ゲームを削除しますか？',
       body: '受付終了後のため、削除すると元に戻せません。',
       action: '削除',
     },

@@ -110,7 +110,7 @@ export default {
     restore: '現役に戻す',
     outcome: {
       removed: '{{name}}を外しました',
-      retired: '{{name}}を引退にしました。戦績は残ります。',
+      retired: '{{name}}を引退させました。戦績は残ります。',
     },
   },
   chrono: {

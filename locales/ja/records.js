@@ -41,7 +41,7 @@ export default {
   },
   checkIn: {
     action: 'チェックイン',
-    nearby: '近くでチェックイン',
+    nearby: '現在地からチェックイン',
     openLog: 'チェックイン中：戦績を開く',
     locating: '現在地を確認しています…',
     locateAgain: '現在地を再取得',
@@ -49,6 +49,7 @@ export default {
     noneInReach: '1 km以内に掲載フィールドはありません。',
     closest: '近くのフィールド',
     openSettings: '設定を開く',
+    notListed: 'フィールドが見つからない場合',
     iAmHere: '現地から位置を報告',
   },
   log: {
@@ -58,7 +59,7 @@ export default {
     closed: '受付終了',
     closingSoon: 'ゲームの追加は{{time}}までです。未送信のゲームはそれまでに送信してください。',
     emptyHint: 'ゲームが終わったら、キル・デス・勝敗の順にタップ。',
-    game: 'ゲーム{{number}}',
+    game: '第{{number}}ゲーム',
     score: '{{kills}}キル {{deaths}}デス',
     addGame: 'ゲーム追加',
     addGameAs: '勝敗をタップして追加',
@@ -67,13 +68,16 @@ export default {
     tookFlag: 'フラッグゲット',
     moreOf: '{{label}}：5以上',
     typeCount: '数字をタップ、または0〜{{max}}を入力',
-    undoDelete: '削除を元に戻す',
+    added: '追加しました：{{result}} {{score}}',
+    deleted: '第{{number}}ゲームを削除しました',
+    missed: '送信期限切れ',
+    missedHint:
+      '受付終了までに送信できなかったゲームがあります。戦績には含まれず、破棄するまでこの端末に残ります。',
+    unsentHint: '未送信分は保存済み。自動送信後に集計します。',
     sending: '送信中',
     unsent: '未送信',
     unsentCount: '未送信{{unsent}}件',
     sendNow: '今すぐ送信',
-    missedHint:
-      '受付終了までに送信できなかったゲームです。戦績には含まれず、破棄するまでこの端末に残ります。',
     unreadable_other:
       '未送信のゲーム{{count}}件が端末内で破損していました。もう一度入力してください。',
     shareDay: 'この日の戦績を共有',

@@ -64,6 +64,7 @@ function LeavingRows() {
         tone="bad"
         title={t('settings.deleteAccount')}
         chevron={false}
+        subtitle={deleting.isPending && t('settings.deleting')}
         end={deleting.isPending && <Spinner />}
         disabled={deleting.isPending}
         onPress={async () => (await confirm('deleteAccount')) && deleting.mutate()}

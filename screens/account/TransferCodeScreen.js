@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { ErrorNotice, Notice } from '../../components/Notice.js';
@@ -6,16 +5,13 @@ import { Screen, ScreenBody } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { useConfirm } from '../../contexts/ConfirmContext.js';
 import { useWording } from '../../contexts/LanguageContext.js';
-import { useServices } from '../../contexts/ServicesContext.js';
-import { useAccount } from '../../hooks/account.js';
+import { useTransferCode } from '../../hooks/account.js';
 import { useCopy } from '../../hooks/links.js';
 
-export function TransferCodeScreen() {
+export function TransferCodeScreen({ navigation }) {
   const { t } = useWording();
-  const { account } = useServices();
   const confirm = useConfirm();
-  const hasCode = useAccount().data?.hasTransferCode;
-  const making = useMutation({ mutationFn: account.createTransferCode, gcTime: 0 });
+  const { hasCode, needsSaving, making, confirmSaved } = useTransferCode();
   const code = making.data;
   const copy = useCopy();
 
@@ -23,11 +19,19 @@ export function TransferCodeScreen() {
     if (hasCode === false || (await confirm('newCode'))) making.mutate();
   }
 
+  function finish() {
+    confirmSaved();
+    navigation.goBack();
+  }
+
   const footer = code ? (
-    <Button icon="content-copy" label={t('transfer.copy')} onPress={() => copy(code)} />
+    <>
+      <Button kind="secondary" label={t('transfer.confirmSaved')} onPress={finish} />
+      <Button icon="content-copy" label={t('transfer.copy')} onPress={() => copy(code)} />
+    </>
   ) : (
     <>
-      <ErrorNotice error={making.error} />
+      <ErrorNotice error={making.error} detail={hasCode && t('transfer.mayBeVoid')} />
       <Button
         label={t(hasCode ? 'transfer.makeAnother' : 'transfer.make')}
         busy={making.isPending}
@@ -52,7 +56,9 @@ export function TransferCodeScreen() {
           <Text variant="small" tone="muted">
             {t('transfer.rules')}
           </Text>
-          {hasCode && !code && <Notice mood="plain" icon="check" message={t('transfer.exists')} />}
+          {hasCode && !needsSaving && !code && (
+            <Notice mood="plain" icon="check" message={t('transfer.exists')} />
+          )}
         </Card>
       </ScreenBody>
     </Screen>

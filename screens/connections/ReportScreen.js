@@ -7,16 +7,15 @@ import { Row } from '../../components/Row.js';
 import { FieldError, TextField } from '../../components/TextField.js';
 import { useWording } from '../../contexts/LanguageContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useNewId, useScreenForm } from '../../hooks/forms.js';
+import { useScreenForm } from '../../hooks/forms.js';
 
 export function ReportScreen({ route }) {
   const { t } = useWording();
   const { operatorInbox } = useServices();
-  const id = useNewId();
   const form = useScreenForm({
     schema: reportSchema,
     defaultValues: { reportedProfileId: route.params.profileId, reason: '', notes: '' },
-    save: (report) => operatorInbox.sendReport(id, report),
+    save: operatorInbox.sendReport,
     savedMessage: t('report.sent'),
   });
   const { field, fieldState } = useController({ control: form.control, name: 'reason' });

@@ -8,25 +8,32 @@ import { z } from 'zod';
 import { Card, RowCard } from '../../components/Card.js';
 import { CheckField } from '../../components/CheckField.js';
 import { FormScreen } from '../../components/FormScreen.js';
+import { LoadedScreen } from '../../components/LoadedScreen.js';
 import { Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { TextField } from '../../components/TextField.js';
 import { useWording } from '../../contexts/LanguageContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useCatalogueById } from '../../hooks/catalogue.js';
-import { useNewId, useScreenForm } from '../../hooks/forms.js';
+import { useCatalogueRow } from '../../hooks/catalogue.js';
+import { useScreenForm } from '../../hooks/forms.js';
 import { PrefectureChip } from './PrefectureChip.js';
 
-const schema = inquirySchema.extend({
-  prefecture: z.string().transform((code) => code || undefined),
-  sendsPosition: z.boolean(),
-});
+const schema = inquirySchema
+  .extend({
+    prefecture: z.string().transform((code) => code || undefined),
+    sendsPosition: z.boolean(),
+  })
+  .refine(({ fieldId, sendsPosition, notes }) => !fieldId || sendsPosition || notes !== '', {
+    path: ['sendsPosition'],
+    message: 'positionOrNote',
+  });
 
 function PrefectureField({ form }) {
   const { t } = useWording();
   const prefecture = useWatch({ control: form.control, name: 'prefecture' });
   return (
-    <Stack row>
+    <Stack row gap="md">
+      <Text variant="label">{t('fields.prefecture')}</Text>
       <PrefectureChip
         noneLabel={t('common.notSet')}
         value={prefecture}
@@ -36,13 +43,9 @@ function PrefectureField({ form }) {
   );
 }
 
-/** Asks for a missing field, or with a `fieldId` corrects the position of a listed one. */
-export function InquiryScreen({ route }) {
+function InquiryForm({ field, title }) {
   const { t } = useWording();
   const { operatorInbox, location } = useServices();
-  const field = useCatalogueById('fields').get(route.params?.fieldId);
-  const id = useNewId();
-
   const form = useScreenForm({
     schema,
     defaultValues: {
@@ -53,23 +56,24 @@ export function InquiryScreen({ route }) {
       sendsPosition: false,
     },
     save: async ({ sendsPosition, ...inquiry }) =>
-      operatorInbox.sendInquiry(id, {
-        ...inquiry,
-        ...(sendsPosition && (await location.current())),
-      }),
+      operatorInbox.sendInquiry({ ...inquiry, ...(sendsPosition && (await location.current())) }),
     savedMessage: t('inquiry.sent'),
   });
 
   return (
-    <FormScreen
-      form={form}
-      title={t(field ? 'inquiry.correct' : 'inquiry.missing')}
-      submitLabel={t('common.send')}
-    >
+    <FormScreen form={form} title={title} submitLabel={t('common.send')}>
+      <RowCard>
+        <Stack pad="lg">
+          <Text variant="small">{t(field ? 'inquiry.correctIntro' : 'inquiry.missingIntro')}</Text>
+        </Stack>
+        <CheckField
+          form={form}
+          name="sendsPosition"
+          title={t('inquiry.sendPosition')}
+          subtitle={t('inquiry.sendPositionHint')}
+        />
+      </RowCard>
       <Card>
-        <Text variant="small" tone="muted">
-          {t(field ? 'inquiry.correctIntro' : 'inquiry.missingIntro')}
-        </Text>
         <TextField
           form={form}
           name="fieldName"
@@ -86,16 +90,23 @@ export function InquiryScreen({ route }) {
           max={NOTES_MAX}
         />
       </Card>
-      {field && (
-        <RowCard>
-          <CheckField
-            form={form}
-            name="sendsPosition"
-            title={t('inquiry.sendPosition')}
-            subtitle={t('inquiry.sendPositionHint')}
-          />
-        </RowCard>
-      )}
     </FormScreen>
+  );
+}
+
+/** Asks for a missing field, or with a `fieldId` corrects the position of a listed one. */
+export function InquiryScreen({ route }) {
+  const { t } = useWording();
+  const fieldId = route.params?.fieldId;
+  const query = useCatalogueRow('fields', fieldId);
+  if (!fieldId) return <InquiryForm title={t('inquiry.missing')} />;
+  return (
+    <LoadedScreen
+      query={query}
+      title={t('inquiry.correct')}
+      missing={{ title: t('errors.field-not-found') }}
+    >
+      {(field) => <InquiryForm field={field} title={t('inquiry.correct')} />}
+    </LoadedScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button.js';
 import { RowCard, Section } from '../../components/Card.js';
 import { Notice } from '../../components/Notice.js';
@@ -14,6 +15,7 @@ import { FieldRow } from './FieldRow.js';
 
 function NearbyFields({ fields, position, checkingIn }) {
   const { t, format } = useWording();
+  const navigation = useNavigation();
   const { inReach, nearby } = fieldsNear(fields, position);
   return (
     <ScreenBody>
@@ -37,6 +39,11 @@ function NearbyFields({ fields, position, checkingIn }) {
           ))}
         </RowCard>
       </Section>
+      <Button
+        kind="link"
+        label={t('checkIn.notListed')}
+        onPress={() => navigation.navigate('Inquiry')}
+      />
     </ScreenBody>
   );
 }

@@ -74,7 +74,7 @@ function Browser({ article }) {
         icon={saving.isSaved ? 'bookmark' : 'bookmark-outline'}
         tone={saving.isSaved ? 'accentText' : 'text'}
         label={t(saving.isSaved ? 'news.unsave' : 'news.save')}
-        disabled={saving.isBusy}
+        busy={saving.isBusy}
         onPress={saving.toggle}
       />
       <IconButton icon="share-variant-outline" label={t('common.share')} onPress={sharing.mutate} />

@@ -22,7 +22,7 @@ function SavedRow({ article }) {
           icon="bookmark"
           tone="accentText"
           label={t('news.unsave')}
-          disabled={isBusy}
+          busy={isBusy}
           onPress={toggle}
         />
       }

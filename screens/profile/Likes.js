@@ -10,7 +10,7 @@ import { SPACE } from '../../theme/index.js';
 function Heart({ isFilled, count }) {
   return (
     <Stack row gap="xs" style={styles.heart}>
-      <Icon name={isFilled ? 'heart' : 'heart-outline'} tone={isFilled ? 'accentText' : 'muted'} />
+      <Icon name={isFilled ? 'heart' : 'heart-outline'} tone={isFilled ? 'accent' : 'muted'} />
       <Text variant="strong">{count}</Text>
     </Stack>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { omit } from 'es-toolkit';
 import { Card, RowCard, Section } from '../../components/Card.js';
 import { CardList } from '../../components/CardList.js';
 import { Stack } from '../../components/Stack.js';
@@ -42,7 +43,7 @@ export function ProfileView({ profile, equipment, likes, records, onRefresh }) {
   const header = (
     <>
       <RowCard>
-        <ProfileSummary profile={profile} controls={likes} />
+        <ProfileSummary profile={omit(profile, ['styleTags'])} controls={likes} />
         {Boolean(bio || styleTags?.length || hasManyRegions) && (
           <Stack gap="sm" pad="md">
             {Boolean(bio) && <Text>{bio}</Text>}

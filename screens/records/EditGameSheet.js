@@ -3,17 +3,23 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { Key, KeyRow } from '../../components/Key.js';
-import { ErrorNotice, Notice } from '../../components/Notice.js';
+import { ErrorNotice } from '../../components/Notice.js';
 import { Sheet } from '../../components/Sheet.js';
 import { Stack } from '../../components/Stack.js';
+import { useConfirm } from '../../contexts/ConfirmContext.js';
 import { useWording } from '../../contexts/LanguageContext.js';
 import { GameFields } from './GameFields.js';
 
 export function EditGameSheet({ row, onSave, onDelete, onClose }) {
   const { t } = useWording();
+  const confirm = useConfirm();
   const [game, setGame] = useState(row.game);
   const change = (fields) => setGame((before) => ({ ...before, ...fields }));
   const saving = useMutation({ mutationFn: () => onSave(game), onSuccess: onClose });
+
+  async function askAndClose() {
+    if (game === row.game || (await confirm('discardChanges'))) onClose();
+  }
 
   const footer = (
     <>
@@ -31,10 +37,12 @@ export function EditGameSheet({ row, onSave, onDelete, onClose }) {
   );
 
   return (
-    <Sheet padded title={t('log.game', { number: row.number })} footer={footer} onClose={onClose}>
-      {row.state === 'missed' && (
-        <Notice icon="clock-alert-outline" message={t('log.missedHint')} />
-      )}
+    <Sheet
+      padded
+      title={t('log.game', { number: row.number })}
+      footer={footer}
+      onClose={askAndClose}
+    >
       <GameFields game={game} onChange={change} />
       <KeyRow role="radiogroup" aria-label={t('csv.result')}>
         {GAME_RESULTS.map((result) => (

@@ -21,6 +21,13 @@ export function GameFields({ game, onChange }) {
   return (
     <Stack gap="xs">
       <ChipBar bleed>
+        <Chip
+          role="checkbox"
+          icon={game.tookFlag ? 'flag' : 'flag-outline'}
+          label={t('log.tookFlag')}
+          selected={game.tookFlag}
+          onPress={() => onChange({ tookFlag: game.tookFlag ? undefined : true })}
+        />
         <OptionChip
           title={t('log.mode')}
           noneLabel={t('common.notSet')}
@@ -39,13 +46,6 @@ export function GameFields({ game, onChange }) {
             onChange={(equipmentId) => onChange({ equipmentId })}
           />
         )}
-        <Chip
-          role="checkbox"
-          icon={game.tookFlag ? 'flag' : 'flag-outline'}
-          label={t('log.tookFlag')}
-          selected={game.tookFlag}
-          onPress={() => onChange({ tookFlag: game.tookFlag ? undefined : true })}
-        />
       </ChipBar>
       <CountKeys
         label={t('stats.kills')}

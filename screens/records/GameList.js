@@ -1,11 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button.js';
 import { RowCard, Section } from '../../components/Card.js';
 import { EmptyState, QueryState } from '../../components/States.js';
 import { useWording } from '../../contexts/LanguageContext.js';
 import { useDayGames } from '../../hooks/records.js';
-import { SPACE } from '../../theme/index.js';
 import { EditGameSheet } from './EditGameSheet.js';
 import { GameRow } from './GameRow.js';
 
@@ -19,15 +16,8 @@ export function GameList({ checkInId, isWindowOpen, changes }) {
     changes.remove(editing);
   }
 
-  // It takes no height of its own, so the rows stay put when it comes and goes.
-  const undo = changes.undo && (
-    <View style={styles.undo}>
-      <Button compact kind="link" icon="undo" {...changes.undo} />
-    </View>
-  );
-
   return (
-    <Section title={t('stats.games')} aside={undo}>
+    <Section title={t('stats.games')}>
       <RowCard>
         {[...rows].reverse().map((row) => (
           <GameRow key={row.id} row={row} onEdit={setEditing} onDelete={changes.remove} />
@@ -48,5 +38,3 @@ export function GameList({ checkInId, isWindowOpen, changes }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ undo: { marginVertical: -SPACE.sm } });

@@ -1,6 +1,6 @@
 import { GAME_MODES, GAME_RESULTS } from '@sabacho/functions/models/game.js';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { ErrorNotice } from '../../components/Notice.js';
@@ -15,7 +15,6 @@ import { activeGuns } from '../../utils/equipment.js';
 import { GameFields } from './GameFields.js';
 
 const BLANK = { kills: 0, deaths: 0 };
-const DOUBLE_TAP_MS = 800;
 
 /** The mode and gun of the last game. Until the player picks a gun, or none, it is the main one. */
 function useLoadout() {
@@ -39,7 +38,6 @@ export function GamePad({ onAdd }) {
   const { t } = useWording();
   const [entry, setEntry] = useState(BLANK);
   const [loadout, changeLoadout] = useLoadout();
-  const addedAt = useRef(-Infinity);
   const game = { ...entry, ...loadout };
   const adding = useMutation({
     mutationFn: (added) => onAdd(added),
@@ -47,20 +45,14 @@ export function GamePad({ onAdd }) {
   });
 
   function change(fields) {
-    addedAt.current = -Infinity;
     changeLoadout(fields);
     setEntry((before) => ({ ...before, ...fields }));
   }
 
-  const add = useCallback(
-    (added) => {
-      if (performance.now() - addedAt.current < DOUBLE_TAP_MS) return;
-      addedAt.current = performance.now();
-      setEntry(BLANK);
-      adding.mutate(added);
-    },
-    [adding],
-  );
+  function add(result) {
+    setEntry(BLANK);
+    adding.mutate({ ...game, result });
+  }
 
   return (
     <Stack role="form" aria-label={t('log.addGame')} gap="xs" style={styles.pad}>
@@ -73,9 +65,10 @@ export function GamePad({ onAdd }) {
           <Button
             key={result}
             fill
+            deliberate
             kind={result}
             label={t(`results.${result}`)}
-            onPress={() => add({ ...game, result })}
+            onPress={() => add(result)}
           />
         ))}
       </Stack>

@@ -64,7 +64,6 @@ export const GameRow = memo(function GameRow({ row, onEdit, onDelete }) {
 
   const end = (
     <>
-      {row.state === 'unsent' && <UnsentTag />}
       <Text variant="title" role="img" aria-label={t('log.score', { kills, deaths })}>
         {score(row.game)}
       </Text>
@@ -89,6 +88,7 @@ export const GameRow = memo(function GameRow({ row, onEdit, onDelete }) {
           gunName(equipmentId),
           tookFlag && t('log.tookFlag'),
         )}
+        tag={row.state === 'unsent' && <UnsentTag />}
         end={end}
         chevron={false}
         onPress={() => isSwiped || onEdit(row)}

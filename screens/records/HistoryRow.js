@@ -10,7 +10,7 @@ import { Ratio } from './Ratio.js';
 export function HistoryRow({ day }) {
   const { t, format } = useWording();
   const navigation = useNavigation();
-  const hasDrafts = useDrafts(day.id).some((draft) => draft.missed || isUnsent(draft));
+  const drafts = useDrafts(day.id);
   return (
     <Row
       start={
@@ -24,11 +24,14 @@ export function HistoryRow({ day }) {
       end={<Ratio tally={day.totals} />}
       onPress={() => navigation.navigate('MatchLog', { checkInId: day.id })}
     >
-      {hasDrafts && (
-        <Stack row>
+      <Stack row wrap gap="xs">
+        {drafts.some(isUnsent) && (
           <Tag mood="warning" icon="cloud-off-outline" label={t('log.unsent')} />
-        </Stack>
-      )}
+        )}
+        {drafts.some(({ missed }) => missed) && (
+          <Tag mood="error" icon="clock-alert-outline" label={t('log.missed')} />
+        )}
+      </Stack>
     </Row>
   );
 }

@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { windowClosesAt } from '@sabacho/functions/models/checkIn.js';
+import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { RowCard } from '../../components/Card.js';
-import { Figures } from '../../components/Figures.js';
 import { LastVisitNote } from '../../components/LastVisitNote.js';
 import { Notice } from '../../components/Notice.js';
 import { Row } from '../../components/Row.js';
 import { Screen, ScreenBody } from '../../components/Screen.js';
+import { Snackbar } from '../../components/Snackbar.js';
 import { Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { useWording } from '../../contexts/LanguageContext.js';
 import { useEntryWindow, useHistory } from '../../hooks/records.js';
+import { SPACE } from '../../theme/index.js';
 import { lastNotedVisit } from '../../utils/progress.js';
 import { dayScreen } from './dayScreen.js';
+import { DayTotals } from './DayTotals.js';
 import { GameList } from './GameList.js';
 import { GamePad } from './GamePad.js';
 import { SendingBanner } from './SendingBanner.js';
@@ -24,6 +28,12 @@ function MatchLog({ day }) {
   const changes = useGameChanges(day.id, isOpen);
   const earlierVisit = lastNotedVisit(useHistory().data, day.fieldId, day.checkedInAt);
   const open = (screen) => () => navigation.navigate(screen, { checkInId: day.id });
+  const body = useRef(null);
+
+  function addAndShow(game) {
+    body.current.scrollTo({ y: 0 });
+    return changes.add(game);
+  }
 
   const subtitle = (
     <Stack row wrap gap="sm">
@@ -47,18 +57,16 @@ function MatchLog({ day }) {
         { icon: 'share-variant-outline', label: t('log.shareDay'), onPress: open('DayCard') },
       ]}
       banner={<SendingBanner />}
-      footer={isOpen && <GamePad onAdd={changes.add} />}
+      footer={isOpen && <GamePad onAdd={addAndShow} />}
     >
-      <ScreenBody>
+      <ScreenBody ref={body}>
         {isClosingSoon && (
           <Notice
             icon="clock-alert-outline"
             message={t('log.closingSoon', { time: format.date(windowClosesAt(day), 'time') })}
           />
         )}
-        <RowCard>
-          <Figures tally={day.totals} names={['wins', 'losses', 'draws', 'ratio']} />
-        </RowCard>
+        <DayTotals day={day} />
         <GameList checkInId={day.id} isWindowOpen={isOpen} changes={changes} />
         {Boolean(day.note) && (
           <RowCard>
@@ -69,8 +77,13 @@ function MatchLog({ day }) {
         )}
         {isOpen && <LastVisitNote visit={earlierVisit} />}
       </ScreenBody>
+      {changes.undo && <Snackbar style={styles.undo} {...changes.undo} />}
     </Screen>
   );
 }
 
 export const MatchLogScreen = dayScreen(MatchLog);
+
+const styles = StyleSheet.create({
+  undo: { position: 'absolute', bottom: SPACE.sm, alignSelf: 'center' },
+});

@@ -14,7 +14,7 @@ import { EmptyState, QueryState } from '../../components/States.js';
 import { useWording } from '../../contexts/LanguageContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useViewer } from '../../contexts/ViewerContext.js';
-import { useAccount } from '../../hooks/account.js';
+import { useTransferCode } from '../../hooks/account.js';
 import { useRequestCount } from '../../hooks/connections.js';
 import { useOwnProfile } from '../../hooks/profile.js';
 import { NONE } from '../../hooks/queries.js';
@@ -31,7 +31,7 @@ function Overview({ checkIns }) {
   const { t } = useWording();
   const navigation = useNavigation();
   const { uid, profile } = useViewer();
-  const needsCode = useAccount().data?.hasTransferCode === false;
+  const needsCode = useTransferCode().needsSaving;
   const totals = useMemo(() => checkIns && careerTotals(checkIns), [checkIns]);
   const open = (screen, params) => () => navigation.navigate(screen, params);
 

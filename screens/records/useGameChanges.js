@@ -4,10 +4,11 @@ import { useConfirm } from '../../contexts/ConfirmContext.js';
 import { useWording } from '../../contexts/LanguageContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useAction } from '../../hooks/feedback.js';
+import { score } from '../../utils/format.js';
 
-const UNDO_OFFERED_MS = 15 * SECOND_MS;
+const UNDO_OFFERED_MS = 10 * SECOND_MS;
 
-/** Adds, edits and deletes a day's games, and offers `undo` for the last addition or deletion. */
+/** Adds, edits and deletes a day's games. `undo` is the Snackbar for the last addition or deletion. */
 export function useGameChanges(checkInId, isWindowOpen) {
   const { t } = useWording();
   const { outbox, haptics } = useServices();
@@ -25,18 +26,24 @@ export function useGameChanges(checkInId, isWindowOpen) {
     // Undo would have to create the game again, which the server refuses once the window has closed.
     if (!isWindowOpen && !(await confirm('deleteGame', { number }))) return;
     await outbox.remove(checkInId, id);
-    setLastChange({ label: t('log.undoDelete'), revert: () => outbox.edit(checkInId, id, game) });
+    setLastChange({
+      message: t('log.deleted', { number }),
+      revert: () => outbox.edit(checkInId, id, game),
+    });
   });
 
+  const action = { label: t('common.undo'), onPress: () => undoing.mutate(lastChange.revert) };
   return {
     async add(game) {
       const id = await outbox.add(checkInId, game);
       haptics.success();
-      setLastChange({ label: t('common.undo'), revert: () => outbox.remove(checkInId, id) });
+      setLastChange({
+        message: t('log.added', { result: t(`results.${game.result}`), score: score(game) }),
+        revert: () => outbox.remove(checkInId, id),
+      });
     },
     edit: ({ id }, game) => outbox.edit(checkInId, id, game),
     remove: deleting.mutate,
-    undo: isWindowOpen &&
-      lastChange && { label: lastChange.label, onPress: () => undoing.mutate(lastChange.revert) },
+    undo: isWindowOpen && lastChange && { message: lastChange.message, action },
   };
 }

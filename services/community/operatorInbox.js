@@ -1,13 +1,15 @@
 import { inquirySchema, reportSchema } from '@sabacho/functions/models/inquiry.js';
+import { memoize } from 'es-toolkit';
 
-/** What players send the operator. A form keeps one `id`, so sending it again cannot double it. */
+/** What players send the operator. */
 export function createOperatorInbox({ backend, session }) {
-  const sender = (collection, schema) => (id, values) =>
-    backend.createOnce(`${collection}/${id}`, {
-      ...schema.parse(values),
-      profileId: session.uid(),
-      status: 'open',
-    });
+  // A retry after a lost reply cannot double a message, and a corrected one still gets through.
+  const idFor = memoize(() => backend.newId(), { getCacheKey: JSON.stringify });
+
+  const sender = (collection, schema) => (values) => {
+    const message = { ...schema.parse(values), profileId: session.uid(), status: 'open' };
+    return backend.createOnce(`${collection}/${idFor(message)}`, message);
+  };
 
   return {
     sendInquiry: sender('inquiries', inquirySchema),

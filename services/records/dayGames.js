@@ -7,7 +7,9 @@ export const listGames = (backend, uid, ...constraints) =>
 
 /** In play order, and without the malformed games that the server's recount leaves out too. */
 export const countedGames = (documents) =>
-  sortBy(documents, ['createdAt']).filter((document) => gameSchema.safeParse(document).success);
+  sortBy(documents, [({ playedAt, createdAt }) => playedAt ?? createdAt]).filter(
+    (document) => gameSchema.safeParse(document).success,
+  );
 
 export async function readDayGames(backend, uid, checkInId) {
   const documents = await listGames(backend, uid, where('checkInId', '==', checkInId));

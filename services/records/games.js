@@ -6,6 +6,9 @@ const EXPORT_PAGE = 1000;
 
 /** Games as the server holds them. Screens change them only through the outbox. */
 export function createGames({ backend, session, queryClient, listCache, history }) {
+  // When each deleted game was played, so that Undo puts it back in its place.
+  const deletedTimes = new Map();
+
   // The two lists are stored apart, so the app can be killed with only one of them saved.
   function cachedIfCurrent(uid, checkInId) {
     const games = queryClient.getQueryData(query(uid, checkInId).queryKey);
@@ -37,13 +40,16 @@ export function createGames({ backend, session, queryClient, listCache, history 
         const ref = backend.ref(`gameRecords/${id}`);
         const stored = await transaction.get(ref);
         if (!game) {
-          if (stored.exists()) transaction.delete(ref);
+          if (!stored.exists()) return;
+          deletedTimes.set(id, stored.get('playedAt') ?? stored.get('createdAt'));
+          transaction.delete(ref);
           return;
         }
         transaction.set(ref, {
           ...game,
           profileId: uid,
           checkInId,
+          playedAt: stored.exists() ? stored.get('playedAt') : deletedTimes.get(id),
           createdAt: stored.get('createdAt') ?? serverTimestamp(),
           updatedAt: serverTimestamp(),
         });
@@ -52,8 +58,11 @@ export function createGames({ backend, session, queryClient, listCache, history 
     /** Shows a sent draft in its day's list and totals without waiting for the server's recount. */
     async showSent(uid, { id, checkInId, game }) {
       const { queryKey } = query(uid, checkInId);
+      // Only the server's list shows where a game that Undo brought back belongs.
+      const isRestored = game && deletedTimes.has(id);
       const known =
-        cachedIfCurrent(uid, checkInId) ?? (await readDayGames(backend, uid, checkInId));
+        (!isRestored && cachedIfCurrent(uid, checkInId)) ||
+        (await readDayGames(backend, uid, checkInId));
       await queryClient.cancelQueries({ queryKey });
       if (uid !== session.uid()) return;
       const games = game ? upsertById(known, [{ id, ...game }]) : withoutId(known, id);

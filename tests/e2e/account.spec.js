@@ -35,7 +35,7 @@ test('a transfer code moves the history to a new phone, and shuts the old one ou
   await old.tap('Get code');
   await old.tap('Make a code');
   const code = await old.text(/^(\w{4}-){4}\w{4}$/).textContent();
-  await old.tap('Back');
+  await old.tap('I have saved it');
   await expect(old.button('Get code')).toBeHidden();
   await old.tap(/Add game$/);
   await old.sees('Game 1');

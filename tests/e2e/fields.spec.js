@@ -67,6 +67,8 @@ test('a player at a field with no position can send theirs, with consent', async
   ]);
   await phone.signIn(player, `/fields/${field.id}`);
   await phone.tap('I am at this field');
+  await phone.tap('Send');
+  await phone.sees(/^Send your position, or say/);
   await phone.tap(/^Send my current position/, 'checkbox');
   await phone.tap('Send');
   await phone.sees('Thank you. Your inquiry has been sent.');

@@ -5,7 +5,7 @@ import { ports } from '../support/ports.js';
 import { expect, test } from './support/fixtures.js';
 
 const GAS_TEST = /^Winter gas test/;
-const OFFLINE = 'Offline. Showing saved data.';
+const OFFLINE = 'You are offline.';
 const SAMPLE_SITES = new RegExp(`:${ports.sites}/`);
 
 test('acceptance 11: offline, News shows the cached articles and the banner, over two restarts', async ({

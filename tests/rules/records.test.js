@@ -112,6 +112,8 @@ describe('a game', () => {
     { checkInId: 'missing' },
     { createdAt: new Date(0) },
     { updatedAt: new Date(0) },
+    { playedAt: 'noon' },
+    { playedAt: new Date('2999-01-01') },
     { paid: true },
   ])('refuses %o, when new and when edited', async (extra) => {
     expect(await player.addGame(extra)).toBe(false);
@@ -134,6 +136,7 @@ describe('the entry window', () => {
     const late = await checkedIn(ENTRY_WINDOW_MS + HOUR_MS);
     const backdated = new Date(Date.now() - ENTRY_WINDOW_MS);
     expect(await late.addGame({ createdAt: backdated, updatedAt: backdated })).toBe(false);
+    expect(await late.addGame({ playedAt: backdated })).toBe(false);
   });
 
   test('does not limit editing or deleting', async () => {

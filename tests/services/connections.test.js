@@ -79,11 +79,12 @@ test('a Like counts once, however its requests fare, and comes off again', async
   }
 });
 
-test('an inquiry sent again after a lost reply arrives once', async () => {
+test('an inquiry sent again after a lost reply arrives once, and a corrected one arrives too', async () => {
   const { phone, signal, player } = await signedInPhone();
-  const id = phone.backend.newId();
-  const send = () => phone.operatorInbox.sendInquiry(id, { fieldName: '竹林', notes: '' });
+  const send = (notes = '') => phone.operatorInbox.sendInquiry({ fieldName: '竹林', notes });
   signal.next('createOnce', replyLost);
   expect([await outcomeOf(send()), await outcomeOf(send())]).toEqual(['timeout', 'done']);
-  expect(await storedFor(player, 'inquiries')).toMatchObject([{ id, status: 'open' }]);
+  expect(await storedFor(player, 'inquiries')).toMatchObject([{ notes: '', status: 'open' }]);
+  await send('Behind the shrine');
+  expect(await storedFor(player, 'inquiries')).toHaveLength(2);
 });

@@ -52,8 +52,8 @@ test('format version 1 opens: the device key, drafts and documents', async () =>
   await phone.equipment.save(gun);
   await phone.savedArticles.save(article);
   const { operatorInbox, backend } = phone;
-  await operatorInbox.sendInquiry('v1-inquiry', await backend.read('inquiries/v1-inquiry'));
-  await operatorInbox.sendReport('v1-report', await backend.read('reports/v1-report'));
+  await operatorInbox.sendInquiry(await backend.read('inquiries/v1-inquiry'));
+  await operatorInbox.sendReport(await backend.read('reports/v1-report'));
 
   expect(await read(phone.connections.query(uid))).toMatchObject({
     comrades: ['v1friend'],
