@@ -6,6 +6,7 @@ import {
 import { HOUR_MS, japanDay } from '@sabacho/functions/models/time.js';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useWording } from '../contexts/LanguageContext.js';
 import { useServices } from '../contexts/ServicesContext.js';
 import { useViewer } from '../contexts/ViewerContext.js';
@@ -38,13 +39,10 @@ export function useEntryWindow(checkIn) {
 
 export function useDrafts(checkInId) {
   const { uid } = useViewer();
-  const drafts = useStore(useServices().drafts.store, (state) =>
-    state.uid === uid ? state.drafts : NONE,
-  );
-  return useMemo(
-    () => drafts.filter((draft) => draft.checkInId === checkInId),
-    [drafts, checkInId],
-  );
+  const select = (state) =>
+    state.uid === uid ? state.drafts.filter((draft) => draft.checkInId === checkInId) : NONE;
+  // Shallow, so that one day's draft does not redraw every other day's row.
+  return useStore(useServices().drafts.store, useShallow(select));
 }
 
 export function useDayGames(checkInId) {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { RowCard, Section } from '../../components/Card.js';
 import { EmptyState, QueryState } from '../../components/States.js';
 import { useWording } from '../../contexts/LanguageContext.js';
@@ -6,10 +6,14 @@ import { useDayGames } from '../../hooks/records.js';
 import { EditGameSheet } from './EditGameSheet.js';
 import { GameRow } from './GameRow.js';
 
+const ROWS_IN_VIEW = 6;
+
 export function GameList({ checkInId, isWindowOpen, changes }) {
   const { t } = useWording();
   const { query, rows } = useDayGames(checkInId);
   const [editing, setEditing] = useState(null);
+  // The log opens with the newest games, and the rest follow without holding up a tap.
+  const rowsDrawn = useDeferredValue(Infinity, ROWS_IN_VIEW);
 
   function deleteEdited() {
     setEditing(null);
@@ -19,9 +23,12 @@ export function GameList({ checkInId, isWindowOpen, changes }) {
   return (
     <Section title={t('stats.games')}>
       <RowCard>
-        {[...rows].reverse().map((row) => (
-          <GameRow key={row.id} row={row} onEdit={setEditing} onDelete={changes.remove} />
-        ))}
+        {rows
+          .slice(-rowsDrawn)
+          .reverse()
+          .map((row) => (
+            <GameRow key={row.id} row={row} onEdit={setEditing} onDelete={changes.remove} />
+          ))}
         {!query.data && <QueryState query={query} />}
         {query.data && rows.length === 0 && (
           <EmptyState title={t('stats.noGames')} hint={isWindowOpen && t('log.emptyHint')} />
