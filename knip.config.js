@@ -1,7 +1,7 @@
 export default {
   workspaces: {
     '.': {
-      entry: ['dev/index.js', '**/*.config.cjs'],
+      entry: ['bench/run.js', 'dev/index.js', 'dev/app.config.js', '**/*.config.cjs'],
       ignoreBinaries: ['firebase'],
       ignoreDependencies: [
         // Gesture handler's swipeable rows load it.
