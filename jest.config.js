@@ -1,7 +1,7 @@
 import expoPreset from 'jest-expo/jest-preset.js';
 
 // Packages that ship only ES modules, which Metro compiles and Jest has to be told to.
-const ES_MODULES = ['@?firebase', '@shopify/flash-list', '@date-fns', 'd3-', 'internmap'];
+const ES_MODULES = ['@?firebase', '@date-fns', 'd3-', 'internmap'];
 
 const [packagesLeftAlone, ...otherPatterns] = expoPreset.transformIgnorePatterns;
 

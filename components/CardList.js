@@ -1,12 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { FlatList, View } from 'react-native';
 import { RADIUS, SPACE, themedStyles } from '../theme/index.js';
 import { Section } from './Card.js';
 
-// On by default, where it would hold a row in place while a search replaces the list around it.
-const NO_ANCHORING = { disabled: true };
+// FlatList and not FlashList, which can throw when a search shrinks it (Shopify/flash-list#2291).
+const SCREENS_MOUNTED = 5;
 
 const flatten = (sections) =>
   sections.flatMap(({ title, rows }) => [
@@ -20,11 +19,23 @@ const flatten = (sections) =>
   ]);
 
 const keyOf = ({ key }) => key;
-const typeOf = ({ row }) => (row ? 'row' : 'heading');
+
+// Memoised, because FlatList renders all of its mounted items again at each step of a scroll.
+const Item = memo(function Item({ item: { title, row, isFirst, isLast }, renderRow }) {
+  const styles = useStyles();
+  if (!row) return <Section title={title} />;
+  return (
+    <View style={isLast && styles.gap}>
+      <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+        {renderRow(row)}
+      </View>
+    </View>
+  );
+});
 
 /**
- * A list of any length that looks like RowCards under Section headings, and mounts only the rows in
- * view. `sections` are `{ title, rows }`, and each row has an `id`. A change of `resetOn` scrolls it
+ * A list of any length that looks like RowCards under Section headings, and mounts only the rows
+ * near the view. `sections` are `{ title, rows }`, and each row has an `id`. A change of `resetOn` scrolls it
  * back to the top.
  */
 export function CardList({
@@ -51,25 +62,18 @@ export function CardList({
     onRefresh().finally(() => setRefreshing(false));
   }
 
-  const renderItem = ({ item: { title, row, isFirst, isLast } }) =>
-    row ? (
-      <View style={isLast && styles.gap}>
-        <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-          {renderRow(row)}
-        </View>
-      </View>
-    ) : (
-      <Section title={title} />
-    );
+  const renderItem = useCallback(
+    ({ item }) => <Item item={item} renderRow={renderRow} />,
+    [renderRow],
+  );
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
       tabIndex={0}
       data={items}
       renderItem={renderItem}
       keyExtractor={keyOf}
-      getItemType={typeOf}
       ListHeaderComponent={header && <View style={[styles.header, styles.gap]}>{header}</View>}
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
@@ -77,7 +81,7 @@ export function CardList({
       onRefresh={onRefresh && refresh}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={NO_ANCHORING}
+      windowSize={SCREENS_MOUNTED}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

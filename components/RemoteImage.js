@@ -4,7 +4,6 @@ import { preferHttps } from '../utils/urls.js';
 
 /** A picture from the web, replaced by `fallback` when there is none or it will not load. */
 export function RemoteImage({ url, label = '', fallback = null, ...props }) {
-  // The address and not a flag, because a list hands this row to other pictures as it scrolls.
   const [brokenUrl, setBrokenUrl] = useState(null);
   if (!url || url === brokenUrl) return fallback;
   return (

@@ -1,6 +1,6 @@
 /**
  * On a phone a covered screen keeps its layout. In a browser the navigator sets `display: none`,
- * where FlashList measures every row as zero high and so mounts all of them.
+ * where a list measures every row as zero high and loses its place.
  */
 export function keepCoveredScreensLaidOut() {
   const style = document.createElement('style');

@@ -15,9 +15,7 @@ export function ConnectionList({ groups, empty }) {
       {(lists) => (
         <CardList
           sections={groups.map(toSection(lists))}
-          renderRow={({ id, actions }) => (
-            <ConnectionRow key={id} profileId={id} actions={actions} />
-          )}
+          renderRow={({ id, actions }) => <ConnectionRow profileId={id} actions={actions} />}
           empty={<EmptyState {...empty} />}
           onRefresh={connections.refresh}
         />

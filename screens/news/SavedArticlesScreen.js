@@ -46,7 +46,7 @@ export function SavedArticlesScreen() {
         {(rows) => (
           <CardList
             sections={[{ rows }]}
-            renderRow={(article) => <SavedRow key={article.id} article={article} />}
+            renderRow={(article) => <SavedRow article={article} />}
             empty={
               <EmptyState
                 icon="bookmark-outline"

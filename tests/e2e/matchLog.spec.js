@@ -140,7 +140,7 @@ test('a swipe uncovers Delete, and Undo puts the game back in its place', async 
   await mouse.down();
   await mouse.move(100, y, { steps: 12 });
   await mouse.up();
-  await phone.page.getByLabel('Delete', { exact: true }).click();
+  await phone.page.getByLabel('Delete', { exact: true }).last().click();
   await expect.poll(() => storedKills(player)).toEqual([0]);
   await phone.tap('Undo');
   await expect(phone.button('Win Game 1 Kills 3, deaths 1')).toBeVisible();

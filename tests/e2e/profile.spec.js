@@ -58,7 +58,8 @@ test('a full profile built by one player is read by a newcomer through the card�
   await reader.onboard('Reader');
   for (const text of [
     '𠮷田🎯',
-    'Chiba, Tokyo · Sniper',
+    'Chiba, Tokyo',
+    'Sniper',
     'Weekends in Chiba',
     'Night owl',
     /^Main · 0.20\sg · 90\sm\/s · 0.81\sJ$/,

@@ -16,14 +16,3 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 // These publish none, so they become plain elements whose props a test can read.
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
-
-// Nothing is laid out here, so FlashList is told a size. Its own jestSetup names an export that it lacks.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: sized(844),
-    measureFirstChildLayout: sized(844),
-    measureItemLayout: sized(60),
-  };
-});
