@@ -36,11 +36,10 @@ export function Screen({ toolbar, banner = <OfflineBanner />, footer, children, 
 }
 
 /** Scrolling content with the standard margins. */
-export function ScreenBody({ ref, children }) {
+export function ScreenBody({ children }) {
   const styles = useStyles();
   return (
     <ScrollView
-      ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.body}

@@ -1,39 +1,54 @@
-import { useDeferredValue, useState } from 'react';
-import { RowCard, Section } from '../../components/Card.js';
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { CardList } from '../../components/CardList.js';
+import { Stack } from '../../components/Stack.js';
 import { EmptyState, QueryState } from '../../components/States.js';
 import { useWording } from '../../contexts/LanguageContext.js';
 import { useDayGames } from '../../hooks/records.js';
+import { SIZE } from '../../theme/index.js';
 import { EditGameSheet } from './EditGameSheet.js';
 import { GameRow } from './GameRow.js';
 
-const ROWS_IN_VIEW = 6;
-
-export function GameList({ checkInId, isWindowOpen, changes }) {
+/** A day's games, newest first, between a `header` and a `footer`. */
+export function GameList({ checkInId, isWindowOpen, changes, header, footer }) {
   const { t } = useWording();
   const { query, rows } = useDayGames(checkInId);
   const [editing, setEditing] = useState(null);
-  // The log opens with the newest games, and the rest follow without holding up a tap.
-  const rowsDrawn = useDeferredValue(Infinity, ROWS_IN_VIEW);
+  const { remove } = changes;
+
+  const sections = useMemo(
+    () => [{ title: t('stats.games'), rows: [...rows].reverse() }],
+    [t, rows],
+  );
+  const renderRow = useCallback(
+    (row) => <GameRow row={row} onEdit={setEditing} onDelete={remove} />,
+    [remove],
+  );
 
   function deleteEdited() {
     setEditing(null);
-    changes.remove(editing);
+    remove(editing);
   }
 
   return (
-    <Section title={t('stats.games')}>
-      <RowCard>
-        {rows
-          .slice(-rowsDrawn)
-          .reverse()
-          .map((row) => (
-            <GameRow key={row.id} row={row} onEdit={setEditing} onDelete={changes.remove} />
-          ))}
-        {!query.data && <QueryState query={query} />}
-        {query.data && rows.length === 0 && (
-          <EmptyState title={t('stats.noGames')} hint={isWindowOpen && t('log.emptyHint')} />
-        )}
-      </RowCard>
+    <>
+      <CardList
+        header={header}
+        sections={sections}
+        renderRow={renderRow}
+        empty={
+          query.data && (
+            <EmptyState title={t('stats.noGames')} hint={isWindowOpen && t('log.emptyHint')} />
+          )
+        }
+        footer={
+          <Stack gap="md" style={styles.footer}>
+            {!query.data && <QueryState query={query} />}
+            {footer}
+          </Stack>
+        }
+        resetOn={changes.lastAddedId}
+      />
       {editing && (
         <EditGameSheet
           row={editing}
@@ -42,6 +57,9 @@ export function GameList({ checkInId, isWindowOpen, changes }) {
           onClose={() => setEditing(null)}
         />
       )}
-    </Section>
+    </>
   );
 }
+
+// Room to scroll the last row out from under Undo.
+const styles = StyleSheet.create({ footer: { paddingBottom: SIZE.action } });

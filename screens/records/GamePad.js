@@ -1,6 +1,5 @@
 import { GAME_MODES, GAME_RESULTS } from '@sabacho/functions/models/game.js';
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { ErrorNotice } from '../../components/Notice.js';
@@ -34,15 +33,13 @@ function useLoadout() {
 }
 
 /** The Add game form: kills, deaths, and the result, which saves it. `onAdd` resolves once it is stored. */
-export function GamePad({ onAdd }) {
+export const GamePad = memo(function GamePad({ onAdd }) {
   const { t } = useWording();
   const [entry, setEntry] = useState(BLANK);
   const [loadout, changeLoadout] = useLoadout();
   const game = { ...entry, ...loadout };
-  const adding = useMutation({
-    mutationFn: (added) => onAdd(added),
-    onError: (_error, unsaved) => setEntry(unsaved),
-  });
+  // Plain state: a mutation would redraw every key twice between the tap and the listed game.
+  const [error, setError] = useState(null);
 
   function change(fields) {
     changeLoadout(fields);
@@ -51,7 +48,11 @@ export function GamePad({ onAdd }) {
 
   function add(result) {
     setEntry(BLANK);
-    adding.mutate({ ...game, result });
+    setError(null);
+    onAdd({ ...game, result }).catch((failure) => {
+      setEntry(game);
+      setError(failure);
+    });
   }
 
   return (
@@ -72,9 +73,9 @@ export function GamePad({ onAdd }) {
           />
         ))}
       </Stack>
-      <ErrorNotice error={adding.error} />
+      <ErrorNotice error={error} />
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({ pad: { marginTop: -SPACE.xs } });

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { windowClosesAt } from '@sabacho/functions/models/checkIn.js';
-import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { RowCard } from '../../components/Card.js';
 import { LastVisitNote } from '../../components/LastVisitNote.js';
 import { Notice } from '../../components/Notice.js';
 import { Row } from '../../components/Row.js';
-import { Screen, ScreenBody } from '../../components/Screen.js';
+import { Screen } from '../../components/Screen.js';
 import { Snackbar } from '../../components/Snackbar.js';
 import { Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
@@ -28,12 +27,6 @@ function MatchLog({ day }) {
   const changes = useGameChanges(day.id, isOpen);
   const earlierVisit = lastNotedVisit(useHistory().data, day.fieldId, day.checkedInAt);
   const open = (screen) => () => navigation.navigate(screen, { checkInId: day.id });
-  const body = useRef(null);
-
-  function addAndShow(game) {
-    body.current.scrollTo({ y: 0 });
-    return changes.add(game);
-  }
 
   const subtitle = (
     <Stack row wrap gap="sm">
@@ -48,6 +41,30 @@ function MatchLog({ day }) {
     </Stack>
   );
 
+  const totals = (
+    <>
+      {isClosingSoon && (
+        <Notice
+          icon="clock-alert-outline"
+          message={t('log.closingSoon', { time: format.date(windowClosesAt(day), 'time') })}
+        />
+      )}
+      <DayTotals day={day} />
+    </>
+  );
+  const notes = (
+    <>
+      {Boolean(day.note) && (
+        <RowCard>
+          <Row title={t('note.title')} onPress={open('DayNote')}>
+            <Text variant="small">{day.note}</Text>
+          </Row>
+        </RowCard>
+      )}
+      {isOpen && <LastVisitNote visit={earlierVisit} />}
+    </>
+  );
+
   return (
     <Screen
       title={day.fieldName}
@@ -57,26 +74,15 @@ function MatchLog({ day }) {
         { icon: 'share-variant-outline', label: t('log.shareDay'), onPress: open('DayCard') },
       ]}
       banner={<SendingBanner />}
-      footer={isOpen && <GamePad onAdd={addAndShow} />}
+      footer={isOpen && <GamePad onAdd={changes.add} />}
     >
-      <ScreenBody ref={body}>
-        {isClosingSoon && (
-          <Notice
-            icon="clock-alert-outline"
-            message={t('log.closingSoon', { time: format.date(windowClosesAt(day), 'time') })}
-          />
-        )}
-        <DayTotals day={day} />
-        <GameList checkInId={day.id} isWindowOpen={isOpen} changes={changes} />
-        {Boolean(day.note) && (
-          <RowCard>
-            <Row title={t('note.title')} onPress={open('DayNote')}>
-              <Text variant="small">{day.note}</Text>
-            </Row>
-          </RowCard>
-        )}
-        {isOpen && <LastVisitNote visit={earlierVisit} />}
-      </ScreenBody>
+      <GameList
+        checkInId={day.id}
+        isWindowOpen={isOpen}
+        changes={changes}
+        header={totals}
+        footer={notes}
+      />
       {changes.undo && <Snackbar style={styles.undo} {...changes.undo} />}
     </Screen>
   );

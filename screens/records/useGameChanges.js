@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@sabacho/functions/models/time.js';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useConfirm } from '../../contexts/ConfirmContext.js';
 import { useWording } from '../../contexts/LanguageContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
@@ -14,6 +14,7 @@ export function useGameChanges(checkInId, isWindowOpen) {
   const { outbox, haptics } = useServices();
   const confirm = useConfirm();
   const [lastChange, setLastChange] = useState(null);
+  const [lastAddedId, setLastAddedId] = useState(null);
 
   useEffect(() => {
     const timer = setTimeout(() => setLastChange(null), UNDO_OFFERED_MS);
@@ -32,17 +33,24 @@ export function useGameChanges(checkInId, isWindowOpen) {
     });
   });
 
-  const action = { label: t('common.undo'), onPress: () => undoing.mutate(lastChange.revert) };
-  return {
-    async add(game) {
+  const add = useCallback(
+    async (game) => {
       const id = await outbox.add(checkInId, game);
       haptics.success();
+      setLastAddedId(id);
       setLastChange({
         message: t('log.added', { result: t(`results.${game.result}`), score: score(game) }),
         revert: () => outbox.remove(checkInId, id),
       });
     },
+    [checkInId, haptics, outbox, t],
+  );
+
+  const action = { label: t('common.undo'), onPress: () => undoing.mutate(lastChange.revert) };
+  return {
+    add,
     edit: ({ id }, game) => outbox.edit(checkInId, id, game),
+    lastAddedId,
     remove: deleting.mutate,
     undo: isWindowOpen && lastChange && { message: lastChange.message, action },
   };
