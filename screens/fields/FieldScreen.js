@@ -13,7 +13,6 @@ import { Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { useWording } from '../../contexts/LanguageContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useViewer } from '../../contexts/ViewerContext.js';
 import { useSignInFirst } from '../../hooks/account.js';
 import { useCatalogueRow } from '../../hooks/catalogue.js';
 import { useCheckIn } from '../../hooks/checkIn.js';
@@ -95,9 +94,9 @@ function OwnRecord({ visits }) {
 
 function FieldDetail({ field }) {
   const { t, format } = useWording();
-  const { uid } = useViewer();
+  const checkIns = useHistory().data;
   const openInBrowser = useOpenInBrowser();
-  const visits = (useHistory().data ?? NONE).filter(({ fieldId }) => fieldId === field.id);
+  const visits = (checkIns ?? NONE).filter(({ fieldId }) => fieldId === field.id);
   return (
     <Screen
       title={t('fields.detail')}
@@ -124,7 +123,7 @@ function FieldDetail({ field }) {
             />
           )}
         </RowCard>
-        {uid && <OwnRecord visits={visits} />}
+        {checkIns && <OwnRecord visits={visits} />}
         <LastVisitNote visit={lastNotedVisit(visits, field.id)} />
         {hasPosition(field) && <MapSnippet field={field} />}
       </ScreenBody>

@@ -24,7 +24,9 @@ export function NewsList({ feed, news, filter: { sourceId, isMyGear } }) {
   }, [feed.articles, sourceId, mute, follow, isMyGear, shownUpTo]);
 
   function loadOlder() {
-    if (feed.hasOlder && !isMyGear && !loadingOlder.isPending) loadingOlder.mutate();
+    // After a failure only the button tries again, or the list would ask without pause offline.
+    const isFree = !loadingOlder.isPending && !loadingOlder.isError;
+    if (feed.hasOlder && !isMyGear && isFree) loadingOlder.mutate();
   }
 
   const empty = isMyGear ? (
