@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@sabacho/functions/models/time.js';
+import { sortBy } from 'es-toolkit';
 import { starterRows } from '../../dev/seed/catalogue.js';
 import { seedDays } from '../../dev/seed/records.js';
 import { db, newPlayer } from './admin.js';
@@ -27,5 +28,7 @@ export async function storedFor({ uid }, collection) {
 /** The kills of each game that the server holds for a player, in play order. */
 export async function storedKills(player) {
   const games = await storedFor(player, 'gameRecords');
-  return games.sort((one, other) => one.createdAt - other.createdAt).map(({ kills }) => kills);
+  return sortBy(games, [({ playedAt, createdAt }) => (playedAt ?? createdAt).valueOf()]).map(
+    ({ kills }) => kills,
+  );
 }
