@@ -10,7 +10,6 @@ export function RemoteImage({ url, label = '', fallback = null, ...props }) {
     <Image
       accessibilityLabel={label}
       source={{ uri: preferHttps(url) }}
-      recyclingKey={url}
       onError={() => setBrokenUrl(url)}
       {...props}
     />

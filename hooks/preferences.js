@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../contexts/ServicesContext.js';
 import { useViewer } from '../contexts/ViewerContext.js';
@@ -16,9 +15,6 @@ export function usePhonePreference(name) {
 export function useAccountPreference(name) {
   const { preferences } = useServices();
   const owner = accountPreferences(useViewer().uid);
-  const set = useCallback(
-    (value) => preferences.set(owner, { ...preferences.get(owner), [name]: value }),
-    [preferences, owner, name],
-  );
+  const set = (value) => preferences.set(owner, { ...preferences.get(owner), [name]: value });
   return [useStore(preferences.store, (state) => state[owner]?.[name]), set];
 }

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { CACHED_LISTS } from './cachedLists.js';
 import { pack, unpack } from './cacheText.js';
 
@@ -44,7 +45,7 @@ export function createListCache({ queryClient, storage, crashReporter }) {
 
   async function save(name) {
     // The screen draws the change first, and a burst of changes is saved once.
-    await new Promise((resolve) => setTimeout(resolve, 50));
+    await delay(50);
     changed.delete(name);
     await storage.setItem(storageKey(name), serialise(name));
   }
